@@ -1,0 +1,225 @@
+"""Production settings. docs/deployment.md describes each environment variable."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import django_stubs_ext
+import environ
+
+# Allows subscripting generic Django classes, such as ModelAdmin[User], at run time.
+django_stubs_ext.monkeypatch()
+
+env = environ.Env()
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+SECRET_KEY: str = env.str("SECRET_KEY")
+ALLOWED_HOSTS: list[str] = env.list("ALLOWED_HOSTS")
+PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
+
+OPERATOR_NAME: str = env.str("OPERATOR_NAME", default="Playbow")
+OPERATOR_ADDRESS: str = env.str("OPERATOR_ADDRESS", default="")
+SUPPORT_EMAIL: str = env.str("SUPPORT_EMAIL", default="support@playbow.app")
+
+INSTALLED_APPS = [
+    "django.contrib.admin",
+    "django.contrib.auth",
+    "django.contrib.contenttypes",
+    "django.contrib.messages",
+    "django.contrib.postgres",
+    "django.contrib.sessions",
+    "django.contrib.staticfiles",
+    "rest_framework",
+    "drf_spectacular",
+    "playbow.core",
+    "playbow.accounts",
+    "playbow.photos",
+    "playbow.blocks",
+    "playbow.notifications",
+    "playbow.parks",
+    "playbow.profiles",
+    "playbow.quiz",
+    "playbow.matches",
+    "playbow.group_sessions",
+    "playbow.live_sessions",
+    "playbow.chat",
+    "playbow.discovery",
+    "playbow.safety_contacts",
+    "playbow.meetups",
+    "playbow.moderation",
+    "playbow.account_data",
+    "playbow.legal",
+]
+
+MIDDLEWARE = [
+    "django.middleware.security.SecurityMiddleware",
+    "django.contrib.sessions.middleware.SessionMiddleware",
+    "django.middleware.common.CommonMiddleware",
+    "django.middleware.csrf.CsrfViewMiddleware",
+    "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
+    "django.middleware.clickjacking.XFrameOptionsMiddleware",
+]
+
+ROOT_URLCONF = "config.urls"
+AUTH_USER_MODEL = "accounts.User"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+TEMPLATES = [
+    {
+        "BACKEND": "django.template.backends.django.DjangoTemplates",
+        "APP_DIRS": True,
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
+    }
+]
+
+# Transport security
+
+IS_HTTPS = PUBLIC_URL.startswith("https://")
+PROXY_COUNT: int = env.int("PROXY_COUNT", default=0)
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if PROXY_COUNT else None
+SECURE_SSL_REDIRECT = IS_HTTPS
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+SESSION_COOKIE_SECURE = IS_HTTPS
+CSRF_COOKIE_SECURE = IS_HTTPS
+CSRF_TRUSTED_ORIGINS = [PUBLIC_URL]
+DATA_UPLOAD_MAX_MEMORY_SIZE = 64 * 1024
+
+# PostgreSQL
+
+# Each HTTP request and each socket handler holds one pooled connection while it runs.
+HTTP_CONCURRENCY = 6
+SOCKET_THREAD_COUNT = 4
+DATABASES = {"default": env.db_url("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": HTTP_CONCURRENCY + SOCKET_THREAD_COUNT,
+    "timeout": 5,
+}
+
+# Redis and Celery
+
+REDIS_URL: str = env.str("REDIS_URL")
+REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="playbow")
+REDIS_TIMEOUT_OPTIONS: dict[str, Any] = {"socket_timeout": 0.5, "socket_connect_timeout": 0.5}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "global_keyprefix": f"{REDIS_KEY_PREFIX}:",
+    "max_retries": 0,
+    **REDIS_TIMEOUT_OPTIONS,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
+CELERY_TASK_DEFAULT_QUEUE = "default"
+CELERY_TASK_QUEUES: dict[str, dict[str, str]] = {
+    name: {"routing_key": name} for name in ("safety", "default", "live")
+}
+CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+
+# API
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["playbow.accounts.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["playbow.core.parsers.CamelCaseParser"],
+    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_PAGINATION_CLASS": "playbow.core.pagination.SinglePagePagination",
+    "DEFAULT_SCHEMA_CLASS": "playbow.core.schema.ErrorAwareSchema",
+    "EXCEPTION_HANDLER": "playbow.core.error_responses.handle_api_exception",
+    "NUM_PROXIES": PROXY_COUNT,
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Playbow API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "POSTPROCESSING_HOOKS": [
+        "playbow.core.schema.add_event_components",
+        "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
+    ],
+}
+
+RATE_LIMITS: dict[str, str] = {
+    scope: env.str(f"RATE_LIMIT_{scope.upper()}", default=default_rate)
+    for scope, default_rate in {
+        "sign_in_code_per_address": "5/15 minutes",
+        "sign_in_code_per_address_daily": "20/day",
+        "sign_in_code_per_ip": "60/hour",
+        "sign_in_attempt_per_ip": "120/hour",
+        "admin_login": "10/15 minutes",
+        "photo_upload": "120/hour",
+        "chat_message": "120/minute",
+        "group_session_join": "10/10 minutes",
+        "meetup_proposal": "30/hour",
+        "email_contact_invitation": "6/day",
+        "report": "30/day",
+        "account_export": "5/hour",
+    }.items()
+}
+
+# Sign-in
+
+SIMPLE_JWT = {
+    "ACCESS_TOKEN_LIFETIME": timedelta(minutes=30),
+    "REFRESH_TOKEN_LIFETIME": timedelta(days=180),
+}
+
+APPLE_BASE_URL: str = env.str("APPLE_BASE_URL", default="https://appleid.apple.com")
+APPLE_CLIENT_ID: str = env.str("APPLE_CLIENT_ID", default="app.playbow")
+APPLE_TEAM_ID: str = env.str("APPLE_TEAM_ID", default="")
+APPLE_KEY_ID: str = env.str("APPLE_KEY_ID", default="")
+APPLE_PRIVATE_KEY: str = env.str("APPLE_PRIVATE_KEY", default="", multiline=True)
+
+# Email and push
+
+vars().update(env.email_url("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL", default="Playbow <no-reply@playbow.app>")
+PUSH_SENDER: str = env.str("PUSH_SENDER", default="playbow.notifications.push.SocketPushSender")
+
+# Files
+
+MEDIA_ROOT: str = env.str("MEDIA_ROOT", default=str(BASE_DIR / ".output" / "media"))
+MEDIA_URL: str = env.str("MEDIA_URL", default=f"{PUBLIC_URL}/media/")
+STATIC_ROOT: str = env.str("STATIC_ROOT", default=str(BASE_DIR / ".output" / "static"))
+STATIC_URL = "/static/"
+
+S3_BUCKET: str = env.str("S3_BUCKET", default="")
+S3_STORAGE = {
+    "BACKEND": "storages.backends.s3.S3Storage",
+    "OPTIONS": {
+        "bucket_name": S3_BUCKET,
+        "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+        "object_parameters": {"CacheControl": "public, max-age=31536000, immutable"},
+    },
+}
+FILE_SYSTEM_STORAGE = {"BACKEND": "django.core.files.storage.FileSystemStorage"}
+STORAGES = {
+    "default": S3_STORAGE if S3_BUCKET else FILE_SYSTEM_STORAGE,
+    "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {"django": {"handlers": [], "level": "ERROR"}},
+}

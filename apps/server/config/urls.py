@@ -1,0 +1,17 @@
+from django.contrib import admin
+from django.urls import include, path
+
+urlpatterns = [
+    path("admin/", admin.site.urls),
+    path("", include("playbow.core.urls")),
+    path("", include("playbow.accounts.urls")),
+    path("", include("playbow.photos.urls")),
+    path("", include("playbow.notifications.urls")),
+    path("", include("playbow.profiles.urls")),
+    path("", include("playbow.chat.urls")),
+    path("", include("playbow.discovery.urls")),
+]
+
+handler400 = "playbow.core.error_responses.render_bad_request"
+handler404 = "playbow.core.error_responses.render_not_found"
+handler500 = "playbow.core.error_responses.render_server_error"

@@ -1,0 +1,87 @@
+"""The life cycle of a DeviceSession and its tokens."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from uuid import UUID
+
+from django.utils import timezone
+from django.utils.crypto import salted_hmac
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
+
+from playbow.accounts.errors import AccountBannedError, InvalidTokenError
+from playbow.accounts.models import DeletedIdentity, DeviceSession, User
+
+SESSION_CLAIM = "sid"
+
+
+@dataclass(frozen=True)
+class TokenPair:
+    access_token: str
+    refresh_token: str
+    user_id: UUID
+
+
+def sign_in_user(*, auth_sub: str, email: str, apple_refresh_token: str = "") -> TokenPair:
+    """Start a device session for a verified identity, creating its user on the first sign-in."""
+    banned_identities = DeletedIdentity.objects.filter(is_banned=True)
+    if banned_identities.filter(auth_sub_hash=hash_auth_sub(auth_sub)).exists():
+        raise AccountBannedError
+    credentials = {"email": email, "apple_refresh_token": apple_refresh_token}
+    user, _ = User.objects.update_or_create(
+        auth_sub=auth_sub, defaults={name: value for name, value in credentials.items() if value}
+    )
+    if user.status == User.Status.BANNED:
+        raise AccountBannedError
+    return issue_tokens(DeviceSession.objects.create(user=user))
+
+
+def hash_auth_sub(auth_sub: str) -> str:
+    return salted_hmac("auth_sub", auth_sub, algorithm="sha256").hexdigest()
+
+
+def issue_tokens(device_session: DeviceSession) -> TokenPair:
+    refresh_token = RefreshToken()
+    refresh_token[SESSION_CLAIM] = str(device_session.id)
+    return TokenPair(str(refresh_token.access_token), str(refresh_token), device_session.user_id)
+
+
+def refresh_tokens(*, refresh_token: str) -> TokenPair:
+    """Issue a new pair. `refresh_token` stays valid, so a lost response signs nobody out."""
+    device_session = get_active_session(decode_session_id(RefreshToken, refresh_token))
+    device_session.refreshed_at = timezone.now()
+    device_session.save(update_fields=["refreshed_at"])
+    return issue_tokens(device_session)
+
+
+def revoke_session(*, refresh_token: str) -> None:
+    session_id = decode_session_id(RefreshToken, refresh_token)
+    DeviceSession.objects.filter(id=session_id, revoked_at=None).update(revoked_at=timezone.now())
+
+
+def revoke_all_sessions(*, user: User) -> None:
+    """Invalidate the user's tokens. Each ASGI process then disconnects their sockets."""
+    user.device_sessions.filter(revoked_at=None).update(revoked_at=timezone.now())
+
+
+def authenticate_access_token(access_token: str) -> DeviceSession:
+    return get_active_session(decode_session_id(AccessToken, access_token))
+
+
+def get_active_session(session_id: UUID) -> DeviceSession:
+    try:
+        device_session = DeviceSession.objects.select_related("user").get(id=session_id)
+    except DeviceSession.DoesNotExist as error:
+        raise InvalidTokenError from error
+    if device_session.user.status == User.Status.BANNED:
+        raise AccountBannedError
+    if device_session.revoked_at or device_session.user.is_deleted:
+        raise InvalidTokenError
+    return device_session
+
+
+def decode_session_id(token_class: Callable[..., Token], encoded_token: str) -> UUID:
+    try:
+        return UUID(token_class(encoded_token)[SESSION_CLAIM])
+    except TokenError as error:
+        raise InvalidTokenError from error

@@ -1,0 +1,102 @@
+"""The Socket.IO server: authentication, rooms, and disconnection of revoked sessions."""
+
+import asyncio
+import logging
+from collections.abc import Mapping
+from datetime import datetime, timedelta
+from typing import Any
+from uuid import UUID
+
+import socketio
+from django.conf import settings
+from django.utils import timezone
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
+
+from playbow.accounts.authentication import parse_bearer_token
+from playbow.accounts.device_sessions import authenticate_access_token
+from playbow.accounts.errors import InvalidTokenError
+from playbow.accounts.models import DeviceSession
+from playbow.accounts.socket_dispatch import EventHandler, build_socket_error, dispatch_event
+from playbow.core.concurrency import run_in_socket_thread
+from playbow.core.events import get_channel_name, get_device_room, get_user_room
+
+logger = logging.getLogger(__name__)
+
+REVOCATION_POLL_SECONDS = 0.5
+# `revoked_at` is set before its transaction commits, so consecutive polls overlap.
+REVOCATION_POLL_OVERLAP = timedelta(seconds=30)
+
+
+class SocketGateway:
+    def __init__(self, *, handlers: Mapping[str, EventHandler]) -> None:
+        self.handlers = handlers
+        self.revocation_task: asyncio.Task[None] | None = None
+        self.server = socketio.AsyncServer(
+            async_mode="asgi",
+            client_manager=socketio.AsyncRedisManager(
+                settings.REDIS_URL,
+                channel=get_channel_name(),
+                # A read timeout would resubscribe an idle listener and lose events meanwhile.
+                redis_options={"socket_timeout": None, "socket_keepalive": True},
+            ),
+            transports=["websocket"],
+            # Handles one socket's events in the order in which they were sent.
+            async_handlers=False,
+            # The token authenticates, and the Origin header of a phone carries no information.
+            cors_allowed_origins=[],
+            max_http_buffer_size=settings.DATA_UPLOAD_MAX_MEMORY_SIZE,
+        )
+        self.server.on("connect", self.handle_connect)
+        self.server.on("*", self.handle_event)
+
+    async def handle_connect(self, sid: str, environ: dict[str, Any], auth: object = None) -> None:
+        try:
+            device_session = await run_in_socket_thread(authenticate_handshake, environ, auth)
+        except Exception as error:
+            socket_error = build_socket_error(error)
+            raise SocketRefusedError(socket_error["message"], socket_error) from error
+
+        await self.server.save_session(sid, {"device_session_id": device_session.id})
+        await self.server.enter_room(sid, get_user_room(device_session.user_id))
+        await self.server.enter_room(sid, get_device_room(device_session.id))
+        # Daphne has no lifespan events, so the first connection starts the task.
+        if self.revocation_task is None:
+            self.revocation_task = asyncio.create_task(self.poll_revocations())
+
+    async def handle_event(self, event: str, sid: str, *arguments: object) -> dict[str, Any]:
+        socket_session = await self.server.get_session(sid)
+        return await run_in_socket_thread(
+            dispatch_event,
+            handler=self.handlers.get(event),
+            device_session_id=socket_session["device_session_id"],
+            payload=arguments[0] if arguments else None,
+        )
+
+    async def poll_revocations(self) -> None:
+        """Disconnect revoked sessions. It reads PostgreSQL, so it works in a Redis outage too."""
+        last_poll_time = timezone.now()
+        while True:
+            await asyncio.sleep(REVOCATION_POLL_SECONDS)
+            try:
+                await self.disconnect_revoked_sockets(last_poll_time - REVOCATION_POLL_OVERLAP)
+                last_poll_time = timezone.now()
+            except Exception:
+                logger.exception("Polling for revoked device sessions failed.")
+
+    async def disconnect_revoked_sockets(self, since: datetime) -> None:
+        for session_id in await run_in_socket_thread(get_revoked_session_ids, since):
+            room = get_device_room(session_id)
+            for sid, _ in list(self.server.manager.get_participants("/", room)):
+                await self.server.disconnect(sid, ignore_queue=True)
+
+
+def authenticate_handshake(environ: dict[str, Any], auth: object) -> DeviceSession:
+    header_token = parse_bearer_token(environ.get("HTTP_AUTHORIZATION", ""))
+    access_token = header_token or (auth.get("token") if isinstance(auth, dict) else None)
+    if not isinstance(access_token, str):
+        raise InvalidTokenError
+    return authenticate_access_token(access_token)
+
+
+def get_revoked_session_ids(since: datetime) -> list[UUID]:
+    return list(DeviceSession.objects.filter(revoked_at__gte=since).values_list("id", flat=True))

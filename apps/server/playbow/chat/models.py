@@ -1,0 +1,30 @@
+import uuid
+
+from django.db import models
+from django.utils import timezone
+
+from playbow.accounts.models import User
+from playbow.core.models import UuidModel
+from playbow.matches.models import Match
+
+MAX_MESSAGE_LENGTH = 1000
+
+
+class Message(UuidModel):
+    match = models.ForeignKey(Match, models.CASCADE, related_name="messages", db_index=False)
+    # The 1-based position within the match.
+    sequence = models.PositiveIntegerField()
+    sender = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
+    client_id = models.UUIDField(default=uuid.uuid4)
+    body = models.CharField(max_length=MAX_MESSAGE_LENGTH)
+    # Not a foreign key, because meetups are in a higher layer.
+    meetup_id = models.UUIDField(null=True)
+    sent_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["match", "sequence"], name="unique_message_sequence"),
+            models.UniqueConstraint(
+                fields=["sender", "client_id"], name="unique_message_client_id"
+            ),
+        ]

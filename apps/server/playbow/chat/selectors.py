@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from django.db.models import Count, F, OuterRef, Prefetch, QuerySet, Subquery, Sum
+from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
+
+from playbow.accounts.models import User
+from playbow.chat.models import Message
+from playbow.matches.models import Match
+from playbow.matches.selectors import build_members_prefetch, get_active_matches
+
+
+def get_match_rows(user: User) -> QuerySet[Match]:
+    """Return the user's matches with everything that MatchSerializer reads."""
+    last_messages = Message.objects.filter(sequence=F("match__message_count"))
+    return get_matches_with_read_state(user).prefetch_related(
+        build_members_prefetch(), Prefetch("messages", last_messages, to_attr="last_messages")
+    )
+
+
+def get_matches_with_read_state(user: User) -> QuerySet[Match]:
+    # Here "members" reuses the join of get_active_matches, so it is the user's own row.
+    unread_messages = Message.objects.filter(
+        match=OuterRef("id"), sequence__gt=OuterRef("members__last_read_sequence")
+    ).exclude(sender=user)
+    unread_count = unread_messages.values("match").annotate(count=Count("*")).values("count")
+    return get_active_matches(user).annotate(unread_count=Coalesce(Subquery(unread_count), 0))
+
+
+def get_unseen_matches(user: User) -> QuerySet[Match]:
+    """Return the matches whose modal the user has not been shown, oldest first."""
+    unseen_ids = user.match_memberships.filter(has_seen_match=False).values("match_id")
+    return get_match_rows(user).filter(id__in=unseen_ids).order_by("created_at")
+
+
+def count_unread_messages(user: User) -> int:
+    totals = get_matches_with_read_state(user).aggregate(total=Sum("unread_count", default=0))
+    return int(totals["total"])
+
+
+def get_messages(*, user: User, match_id: UUID) -> QuerySet[Message]:
+    return get_object_or_404(get_active_matches(user), id=match_id).messages.all()

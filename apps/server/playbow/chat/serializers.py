@@ -1,0 +1,62 @@
+import uuid
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from playbow.chat.models import MAX_MESSAGE_LENGTH, Message
+from playbow.core.serializers import TextField
+from playbow.matches.models import Match, MatchMember
+from playbow.photos.serializers import PhotoUrlField
+from playbow.profiles.serializers import DogSummarySerializer
+
+
+class MessageSerializer(serializers.Serializer[Message]):
+    id = serializers.UUIDField()
+    client_id = serializers.UUIDField()
+    match_id = serializers.UUIDField()
+    sequence = serializers.IntegerField()
+    sender_id = serializers.UUIDField()
+    body = serializers.CharField(max_length=MAX_MESSAGE_LENGTH)
+    meetup_id = serializers.UUIDField(allow_null=True)
+    sent_at = serializers.DateTimeField()
+
+
+class MessageInputSerializer(serializers.Serializer[Any]):
+    match_id = serializers.UUIDField()
+    body = TextField(max_length=MAX_MESSAGE_LENGTH)
+    client_id = serializers.UUIDField(default=uuid.uuid4)
+
+
+class MessageReadSerializer(serializers.Serializer[Any]):
+    message_id = serializers.UUIDField()
+
+
+class MatchMemberSerializer(serializers.Serializer[MatchMember]):
+    id = serializers.UUIDField(source="user_id")
+    name = serializers.CharField(source="user.display_name")
+    photo_url = PhotoUrlField(source="user.photo_key")
+    is_deleted = serializers.BooleanField(source="user.is_deleted")
+    has_booped = serializers.BooleanField()
+    dog = DogSummarySerializer(allow_null=True)
+
+
+class MatchSerializer(serializers.Serializer[Match]):
+    id = serializers.UUIDField()
+    kind = serializers.ChoiceField(Match.Kind.choices)
+    members = MatchMemberSerializer(many=True)
+    last_message = serializers.SerializerMethodField()
+    unread_count = serializers.IntegerField()
+    is_read_only = serializers.BooleanField()
+    created_at = serializers.DateTimeField()
+
+    @extend_schema_field(MessageSerializer(allow_null=True))
+    def get_last_message(self, match: Match) -> object:
+        # get_match_rows prefetches only the last message of each match.
+        last_messages = vars(match)["last_messages"]
+        return MessageSerializer(last_messages[0]).data if last_messages else None
+
+
+class MatchSummarySerializer(serializers.Serializer[Any]):
+    unread_count = serializers.IntegerField()
+    unseen_matches = MatchSerializer(many=True)

@@ -1,0 +1,103 @@
+"""Distances on a spherical Earth, and nearest-neighbour search with PostgreSQL's `cube`.
+
+A position is indexed as a 3-D point in km. The chord between two such points increases with
+their haversine distance, so ordering by chord is exact and the antimeridian is no special case.
+"""
+
+import math
+from dataclasses import dataclass
+from typing import Protocol
+
+from django.db import models
+from django.db.models import F, Func, Value
+from django.db.models.functions import Cast, Cos, Radians, Sin
+from django.db.models.lookups import LessThanOrEqual
+
+EARTH_RADIUS_KM = 6371.0088
+
+
+class Position(Protocol):
+    @property
+    def lat(self) -> float: ...
+
+    @property
+    def lng(self) -> float: ...
+
+
+@dataclass(frozen=True)
+class Coordinates:
+    lat: float
+    lng: float
+
+
+def compute_distance_km(first: Position, second: Position) -> float:
+    """Return the haversine distance between two positions."""
+    chord_km = math.dist(convert_to_cartesian(first), convert_to_cartesian(second))
+    return 2 * EARTH_RADIUS_KM * math.asin(min(1, chord_km / (2 * EARTH_RADIUS_KM)))
+
+
+def compute_public_distance_km(first: Position, second: Position) -> int:
+    """Return the distance as users may see it: in whole km, and at least 1."""
+    return max(1, round(compute_distance_km(first, second)))
+
+
+def convert_to_cartesian(position: Position) -> tuple[float, float, float]:
+    lat, lng = math.radians(position.lat), math.radians(position.lng)
+    return (
+        EARTH_RADIUS_KM * math.cos(lat) * math.cos(lng),
+        EARTH_RADIUS_KM * math.cos(lat) * math.sin(lng),
+        EARTH_RADIUS_KM * math.sin(lat),
+    )
+
+
+def convert_to_chord_km(distance_km: float) -> float:
+    return 2 * EARTH_RADIUS_KM * math.sin(distance_km / (2 * EARTH_RADIUS_KM))
+
+
+class CubeField(models.Field[str, str]):
+    def db_type(self, connection: object) -> str:
+        return "cube"
+
+
+def create_point_field() -> models.GeneratedField:
+    """Return a column that PostgreSQL derives from the model's `lat` and `lng`."""
+    lat, lng = Radians("lat"), Radians("lng")
+    point = Func(
+        EARTH_RADIUS_KM * Cos(lat) * Cos(lng),
+        EARTH_RADIUS_KM * Cos(lat) * Sin(lng),
+        EARTH_RADIUS_KM * Sin(lat),
+        template="cube(ARRAY[%(expressions)s])",
+        output_field=CubeField(),
+    )
+    return models.GeneratedField(expression=point, output_field=CubeField(), db_persist=True)
+
+
+def build_cube(position: Position) -> Cast:
+    return Cast(Value(str(convert_to_cartesian(position))), CubeField())
+
+
+class ChordDistance(Func):
+    """The chord in km from `point_field` to `origin`. A GiST index can return rows in its order."""
+
+    template = "(%(expressions)s)"
+    arg_joiner = " <-> "
+
+    def __init__(self, point_field: str, origin: Position) -> None:
+        super().__init__(F(point_field), build_cube(origin), output_field=models.FloatField())
+
+
+def build_radius_filter(point_field: str, origin: Position, radius_km: float) -> models.Q:
+    """Return the condition that `point_field` is at most `radius_km` from `origin`."""
+    chord_km = convert_to_chord_km(radius_km)
+    bounding_box = Func(
+        build_cube(origin), chord_km, 3, function="cube_enlarge", output_field=CubeField()
+    )
+    # The box bounds the index scan; the chord comparison then removes the box's corners.
+    is_inside_box = Func(
+        F(point_field),
+        bounding_box,
+        template="(%(expressions)s)",
+        arg_joiner=" <@ ",
+        output_field=models.BooleanField(),
+    )
+    return models.Q(is_inside_box, LessThanOrEqual(ChordDistance(point_field, origin), chord_km))

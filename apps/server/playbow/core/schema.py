@@ -1,0 +1,48 @@
+"""drf-spectacular extensions for the OpenAPI document."""
+
+from typing import Any
+
+from django.utils.module_loading import autodiscover_modules
+from drf_spectacular.generators import SchemaGenerator
+from drf_spectacular.openapi import AutoSchema
+from drf_spectacular.plumbing import ComponentRegistry
+from rest_framework.views import APIView
+
+from playbow.core.error_responses import ErrorSerializer
+from playbow.core.events import SocketEvent
+
+ERROR_RESPONSE = {
+    "description": "The request was refused or failed.",
+    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Error"}}},
+}
+
+
+class ErrorAwareSchema(AutoSchema):
+    """Documents the shared error body as every operation's default response."""
+
+    def get_operation(
+        self, path: str, path_regex: str, path_prefix: str, method: str, registry: ComponentRegistry
+    ) -> dict[str, Any] | None:
+        operation = super().get_operation(path, path_regex, path_prefix, method, registry)
+        if operation is not None:
+            self.resolve_serializer(ErrorSerializer, "response")
+            operation["responses"]["default"] = ERROR_RESPONSE
+        return operation
+
+
+def add_event_components(
+    result: dict[str, Any], generator: SchemaGenerator, **kwargs: object
+) -> dict[str, Any]:
+    """Add the `ServerEvents` component, which maps each SocketEvent name to its payload."""
+    autodiscover_modules("events")
+    schema = AutoSchema()
+    schema.registry = generator.registry
+    schema.view = APIView(request=None)
+    schema.method = "GET"
+    payloads = {
+        name: schema.resolve_serializer(event.serializer_class, "response").ref
+        for name, event in sorted(SocketEvent.registry.items())
+    }
+    server_events = {"type": "object", "properties": payloads, "required": list(payloads)}
+    result["components"] = generator.registry.build({"schemas": {"ServerEvents": server_events}})
+    return result

@@ -1,0 +1,57 @@
+"""Fields and helpers that every app's serializers share."""
+
+import math
+from typing import Any
+
+from djangorestframework_camel_case.util import camelize
+from rest_framework import serializers
+from rest_framework.exceptions import ValidationError
+
+
+def validate_input(
+    serializer_class: type[serializers.Serializer[Any]], data: object, *, partial: bool = False
+) -> dict[str, Any]:
+    """Return the validated values of `data`, or raise ValidationError."""
+    serializer = serializer_class(data=data, partial=partial)
+    serializer.is_valid(raise_exception=True)
+    return dict(serializer.validated_data)
+
+
+class TextField(serializers.CharField):
+    """User-entered text. CharField trims it, counts code points, and rejects NUL."""
+
+    default_error_messages = {
+        "blank": "This can't be empty.",
+        "max_length": "Use at most {max_length} characters.",
+    }
+
+
+class OptionalTextField(TextField):
+    """Text that the user may leave out. Blank text is stored as null."""
+
+    def __init__(self, *, max_length: int) -> None:
+        super().__init__(max_length=max_length, required=False, allow_null=True, allow_blank=True)
+
+    def run_validation(self, data: object = serializers.empty) -> str | None:
+        return super().run_validation(data) or None
+
+
+class QuerySerializer(serializers.Serializer[Any]):
+    """Reads camelCase query parameters into fields that are declared in snake_case."""
+
+    def get_fields(self) -> dict[str, Any]:
+        fields = super().get_fields()
+        for name, field in fields.items():
+            if "_" in name:
+                field.source = name
+        return dict(camelize(fields))
+
+
+def validate_finite(value: float) -> None:
+    if not math.isfinite(value):
+        raise ValidationError("A valid number is required.")
+
+
+class CoordinatesSerializer(serializers.Serializer[Any]):
+    lat = serializers.FloatField(min_value=-90, max_value=90, validators=[validate_finite])
+    lng = serializers.FloatField(min_value=-180, max_value=180, validators=[validate_finite])

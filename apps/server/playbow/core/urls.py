@@ -1,0 +1,5 @@
+from django.urls import path
+
+from playbow.core import views
+
+urlpatterns = [path("health", views.HealthView.as_view())]

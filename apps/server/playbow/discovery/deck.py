@@ -1,0 +1,57 @@
+"""Selection of the dogs that a user can swipe on."""
+
+from uuid import UUID
+
+from django.db.models import Q
+
+from playbow.accounts.models import User
+from playbow.blocks.selectors import build_visibility_filter
+from playbow.core.geography import ChordDistance, build_radius_filter, compute_public_distance_km
+from playbow.core.query_planner import force_index_order
+from playbow.matches.models import DeckExclusion
+from playbow.profiles.compatibility import compute_compatibility
+from playbow.profiles.models import FILTER_ANY, Dog, Filter, Location
+from playbow.profiles.selectors import DogProfile, get_filter, get_location, get_selected_dog
+
+DECK_PAGE_SIZE = 20
+
+
+def get_deck(*, viewer: User, selected_dog_id: UUID | None) -> list[DogProfile]:
+    """Return the nearest dogs that `viewer` has not swiped."""
+    selected_dog = get_selected_dog(viewer, selected_dog_id)
+    origin = get_location(viewer)
+    nearest_dogs = (
+        Dog.objects.filter(build_deck_filter(viewer, origin, get_filter(viewer)))
+        .select_related("owner__location")
+        .order_by(ChordDistance("owner__location__point", origin))
+    )
+    with force_index_order():
+        dogs = list(nearest_dogs[:DECK_PAGE_SIZE])
+    return [
+        DogProfile(
+            dog=dog,
+            distance_km=compute_public_distance_km(origin, dog.owner.location),
+            compatibility=compute_compatibility(selected_dog.quiz_vector, dog.quiz_vector),
+        )
+        for dog in dogs
+    ]
+
+
+def build_deck_filter(viewer: User, origin: Location, deck_filter: Filter) -> Q:
+    """Return the condition on Dog for membership in the deck of `viewer`."""
+    excluded_user_ids = DeckExclusion.objects.filter(user=viewer).values("excluded_user_id")
+    condition = (
+        build_visibility_filter(viewer, "owner")
+        & Q(owner__location__isnull=False)
+        & build_radius_filter("owner__location__point", origin, deck_filter.max_km)
+        & ~Q(owner=viewer)
+        & ~Q(owner__in=excluded_user_ids)
+        & ~Q(id__in=viewer.swipes.values("dog_id"))
+    )
+    if deck_filter.gender != FILTER_ANY:
+        condition &= Q(owner__gender=deck_filter.gender)
+    if deck_filter.account_type != FILTER_ANY:
+        condition &= Q(owner__account_type=deck_filter.account_type)
+    if deck_filter.dog_sizes:
+        condition &= Q(size__in=deck_filter.dog_sizes)
+    return condition

@@ -1,0 +1,27 @@
+from django.db import models
+from django.utils import timezone
+
+from playbow.accounts.models import User
+from playbow.core.models import UuidModel
+from playbow.matches.models import Match
+from playbow.profiles.models import Dog
+
+
+class Swipe(UuidModel):
+    class Direction(models.TextChoices):
+        BOOP = "boop"
+        PASS = "pass"
+
+    swiper = models.ForeignKey(User, models.CASCADE, related_name="swipes", db_index=False)
+    dog = models.ForeignKey(Dog, models.CASCADE, related_name="+")
+    direction = models.CharField(max_length=4, choices=Direction)
+    client_id = models.UUIDField()
+    # Stored so that a replayed swipe returns its first result.
+    created_matches = models.ManyToManyField(Match, related_name="+")
+    created_at = models.DateTimeField(default=timezone.now)
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["swiper", "dog"], name="unique_swipe"),
+            models.UniqueConstraint(fields=["swiper", "client_id"], name="unique_swipe_client_id"),
+        ]

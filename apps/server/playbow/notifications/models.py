@@ -1,0 +1,46 @@
+from django.db import models
+from django.utils import timezone
+
+from playbow.accounts.models import DeviceSession, User
+from playbow.core.models import UuidModel
+from playbow.notifications.kinds import NotificationKind
+
+
+class Notification(UuidModel):
+    recipient = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
+    # The user whom the text is about. A block or a ban of that user hides the row.
+    actor = models.ForeignKey(User, models.CASCADE, related_name="+")
+    kind = models.CharField(max_length=32, choices=NotificationKind)
+    title = models.TextField()
+    body = models.TextField()
+    target_id = models.UUIDField()
+    created_at = models.DateTimeField(default=timezone.now, db_index=True)
+    read_at = models.DateTimeField(null=True)
+
+    class Meta:
+        indexes = [models.Index(fields=["recipient", "-created_at"], name="notification_inbox")]
+
+
+class NotificationSettings(models.Model):
+    """A user's toggles. A user without a row has every toggle on."""
+
+    user = models.OneToOneField(
+        User, models.CASCADE, primary_key=True, related_name="notification_settings"
+    )
+    matches = models.BooleanField(default=True)
+    messages = models.BooleanField(default=True)
+    meetups = models.BooleanField(default=True)
+    nearby_live = models.BooleanField(default=True)
+
+
+class PushToken(models.Model):
+    """A phone's registration for pushes. It is valid only while its device session is."""
+
+    class Platform(models.TextChoices):
+        IOS = "ios"
+        ANDROID = "android"
+
+    token = models.CharField(max_length=512, primary_key=True)
+    platform = models.CharField(max_length=16, choices=Platform)
+    user = models.ForeignKey(User, models.CASCADE, related_name="push_tokens")
+    device_session = models.ForeignKey(DeviceSession, models.CASCADE, related_name="+")

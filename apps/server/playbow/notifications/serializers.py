@@ -1,0 +1,40 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from playbow.notifications.kinds import NotificationKind
+from playbow.notifications.models import Notification, NotificationSettings, PushToken
+
+
+class PushPayloadSerializer(serializers.Serializer[Notification]):
+    id = serializers.UUIDField()
+    kind = serializers.ChoiceField(NotificationKind.choices)
+    title = serializers.CharField()
+    body = serializers.CharField()
+    target_id = serializers.UUIDField()
+
+
+class NotificationSerializer(PushPayloadSerializer):
+    created_at = serializers.DateTimeField()
+    read_at = serializers.DateTimeField(allow_null=True)
+
+
+class NotificationSummarySerializer(serializers.Serializer[Any]):
+    unread_count = serializers.IntegerField()
+    unread_alerts = NotificationSerializer(many=True)
+
+
+class NotificationReadSerializer(serializers.Serializer[Any]):
+    notification_ids = serializers.ListField(child=serializers.UUIDField(), max_length=200)
+
+
+class NotificationSettingsSerializer(serializers.Serializer[NotificationSettings]):
+    matches = serializers.BooleanField()
+    messages = serializers.BooleanField()
+    meetups = serializers.BooleanField()
+    nearby_live = serializers.BooleanField()
+
+
+class PushTokenSerializer(serializers.Serializer[Any]):
+    token = serializers.CharField(max_length=512)
+    platform = serializers.ChoiceField(PushToken.Platform.choices)

@@ -1,0 +1,14 @@
+from django.db import models
+
+from playbow.accounts.models import User
+
+PHOTO_KEY_PATTERN = r"photos/[0-9a-f]{32}\.jpg"
+
+
+class Photo(models.Model):
+    """An uploaded file. Profiles and dogs refer to it by its storage key."""
+
+    key = models.CharField(max_length=100, primary_key=True)
+    owner = models.ForeignKey(User, models.CASCADE, related_name="photos")
+    # Null while a profile or a dog uses the photo; otherwise the time from which it is purged.
+    expires_at = models.DateTimeField(null=True, db_index=True)

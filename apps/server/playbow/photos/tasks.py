@@ -1,0 +1,12 @@
+from celery import shared_task
+from django.core.files.storage import default_storage
+from django.utils import timezone
+
+from playbow.photos.models import Photo
+
+
+@shared_task
+def purge_unused_photos() -> None:
+    for photo in Photo.objects.filter(expires_at__lte=timezone.now()):
+        default_storage.delete(photo.key)
+        photo.delete()

@@ -1,0 +1,81 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from playbow.accounts.base_views import UserView
+from playbow.core.serializers import CoordinatesSerializer, validate_input
+from playbow.profiles import selectors, services
+from playbow.profiles.serializers import (
+    DogInputSerializer,
+    DogProfileSerializer,
+    DogSerializer,
+    FilterSerializer,
+    ProfileInputSerializer,
+    ProfileSerializer,
+    SelectedDogQuerySerializer,
+)
+
+
+class ProfileView(UserView):
+    @extend_schema(responses=ProfileSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(ProfileSerializer(self.user).data)
+
+    @extend_schema(request=ProfileInputSerializer, responses=ProfileSerializer)
+    def patch(self, request: Request) -> Response:
+        values = validate_input(ProfileInputSerializer, request.data, partial=True)
+        user = services.update_profile(user=self.user, values=values)
+        return Response(ProfileSerializer(user).data)
+
+
+class LocationView(UserView):
+    @extend_schema(responses=CoordinatesSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(CoordinatesSerializer(selectors.get_location(self.user)).data)
+
+    @extend_schema(request=CoordinatesSerializer, responses={204: None})
+    def put(self, request: Request) -> Response:
+        coordinates = validate_input(CoordinatesSerializer, request.data)
+        services.update_location(user=self.user, **coordinates)
+        return Response(status=204)
+
+
+class FilterView(UserView):
+    @extend_schema(responses=FilterSerializer)
+    def get(self, request: Request) -> Response:
+        return Response(FilterSerializer(selectors.get_filter(self.user)).data)
+
+    @extend_schema(request=FilterSerializer, responses=FilterSerializer)
+    def put(self, request: Request) -> Response:
+        values = validate_input(FilterSerializer, request.data)
+        deck_filter = services.update_filter(user=self.user, values=values)
+        return Response(FilterSerializer(deck_filter).data)
+
+
+class DogCreateView(UserView):
+    @extend_schema(request=DogInputSerializer, responses={201: DogSerializer})
+    def post(self, request: Request) -> Response:
+        values = validate_input(DogInputSerializer, request.data)
+        dog = services.create_dog(owner=self.user, values=values)
+        return Response(DogSerializer(dog).data, status=201)
+
+
+class DogDetailView(UserView):
+    @extend_schema(parameters=[SelectedDogQuerySerializer], responses=DogProfileSerializer)
+    def get(self, request: Request, id: UUID) -> Response:
+        query = validate_input(SelectedDogQuerySerializer, request.query_params)
+        profile = selectors.get_dog_profile(viewer=self.user, dog_id=id, **query)
+        return Response(DogProfileSerializer(profile).data)
+
+    @extend_schema(request=DogInputSerializer, responses=DogSerializer)
+    def patch(self, request: Request, id: UUID) -> Response:
+        values = validate_input(DogInputSerializer, request.data, partial=True)
+        dog = services.update_dog(owner=self.user, dog_id=id, values=values)
+        return Response(DogSerializer(dog).data)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, id: UUID) -> Response:
+        services.delete_dog(owner=self.user, dog_id=id)
+        return Response(status=204)

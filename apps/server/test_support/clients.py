@@ -1,0 +1,41 @@
+"""HTTP and socket clients that act as one signed-in user."""
+
+from django.test import TestCase
+from rest_framework.test import APIClient
+
+from playbow.accounts.device_sessions import issue_tokens
+from playbow.accounts.models import DeviceSession
+from playbow.accounts.socket_dispatch import dispatch_event
+from playbow.chat.sockets import handle_chat_send
+
+
+def run_commit_callbacks():
+    """Return a context manager that runs on_commit callbacks, as a real commit would."""
+    return TestCase.captureOnCommitCallbacks(execute=True)
+
+
+class ApiClient(APIClient):
+    def request(self, **kwargs):
+        with run_commit_callbacks():
+            return super().request(**kwargs)
+
+
+def create_client(user=None):
+    client = ApiClient()
+    if user is not None:
+        tokens = issue_tokens(DeviceSession.objects.create(user=user))
+        client.credentials(HTTP_AUTHORIZATION=f"Bearer {tokens.access_token}")
+    return client
+
+
+def emit_chat_send(user, payload):
+    """Return the acknowledgement of a `chat:send` event."""
+    device_session = DeviceSession.objects.create(user=user)
+    with run_commit_callbacks():
+        return dispatch_event(
+            handler=handle_chat_send, device_session_id=device_session.id, payload=payload
+        )
+
+
+def get_results(user, path, query=None):
+    return create_client(user).get(path, query).json()["results"]
