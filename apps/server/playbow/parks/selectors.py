@@ -1,0 +1,8 @@
+from playbow.core.geography import ChordDistance, Position, build_radius_filter
+from playbow.parks.models import Park
+
+
+def get_nearest_parks(origin: Position, *, radius_km: float, limit: int) -> list[Park]:
+    """Return up to `limit` visible parks within `radius_km` of `origin`, nearest first."""
+    parks = Park.objects.filter(build_radius_filter("point", origin, radius_km), is_hidden=False)
+    return list(parks.order_by(ChordDistance("point", origin))[:limit])
