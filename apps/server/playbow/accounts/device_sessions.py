@@ -24,8 +24,8 @@ class TokenPair:
 
 def sign_in_user(*, auth_sub: str, email: str, apple_refresh_token: str = "") -> TokenPair:
     """Start a device session for a verified identity, creating its user on the first sign-in."""
-    banned_identities = DeletedIdentity.objects.filter(is_banned=True)
-    if banned_identities.filter(auth_sub_hash=hash_auth_sub(auth_sub)).exists():
+    deleted_identities = DeletedIdentity.objects.filter(auth_sub_hash=hash_auth_sub(auth_sub))
+    if deleted_identities.filter(is_banned=True).exists():
         raise AccountBannedError
     credentials = {"email": email, "apple_refresh_token": apple_refresh_token}
     user, _ = User.objects.update_or_create(
@@ -33,6 +33,7 @@ def sign_in_user(*, auth_sub: str, email: str, apple_refresh_token: str = "") ->
     )
     if user.status == User.Status.BANNED:
         raise AccountBannedError
+    deleted_identities.filter(successor=None).update(successor=user)
     return issue_tokens(DeviceSession.objects.create(user=user))
 
 

@@ -55,7 +55,7 @@ class User(UuidModel, AbstractBaseUser, PermissionsMixin):
     USERNAME_FIELD = "auth_sub"
 
     def __str__(self) -> str:
-        return self.name or str(self.id)
+        return self.display_name
 
     @property
     def display_name(self) -> str:
@@ -96,4 +96,6 @@ class DeletedIdentity(models.Model):
     user = models.OneToOneField(User, models.CASCADE, primary_key=True)
     auth_sub_hash = models.CharField(max_length=64, db_index=True)
     is_banned = models.BooleanField(default=False)
+    # The account that the same identity created after the deletion.
+    successor = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     deleted_at = models.DateTimeField(default=timezone.now)

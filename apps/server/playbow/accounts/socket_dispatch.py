@@ -1,7 +1,7 @@
-"""Runs the handler of one app-to-server event and builds its acknowledgement."""
+"""Runs the synchronous handlers of socket events, and builds their acknowledgements."""
 
 import logging
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from typing import Any
 from uuid import UUID
 
@@ -15,6 +15,17 @@ from playbow.core.error_responses import SERVER_ERROR_BODY, handle_api_exception
 logger = logging.getLogger(__name__)
 
 EventHandler = Callable[[User, dict[str, Any]], dict[str, Any]]
+# Receives the user and the socket id.
+ConnectionHook = Callable[[User, str], None]
+
+
+def run_hooks(hooks: Sequence[ConnectionHook], user: User, socket_id: str) -> None:
+    """Run each hook. A failure is logged, and does not affect the connection."""
+    for hook in hooks:
+        try:
+            hook(user, socket_id)
+        except Exception:
+            logger.exception("Connection hook %s failed.", hook.__name__)
 
 
 def dispatch_event(

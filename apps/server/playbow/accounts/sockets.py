@@ -2,7 +2,7 @@
 
 import asyncio
 import logging
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
@@ -16,7 +16,13 @@ from playbow.accounts.authentication import parse_bearer_token
 from playbow.accounts.device_sessions import authenticate_access_token
 from playbow.accounts.errors import InvalidTokenError
 from playbow.accounts.models import DeviceSession
-from playbow.accounts.socket_dispatch import EventHandler, build_socket_error, dispatch_event
+from playbow.accounts.socket_dispatch import (
+    ConnectionHook,
+    EventHandler,
+    build_socket_error,
+    dispatch_event,
+    run_hooks,
+)
 from playbow.core.concurrency import run_in_socket_thread
 from playbow.core.events import get_channel_name, get_device_room, get_user_room
 
@@ -28,8 +34,16 @@ REVOCATION_POLL_OVERLAP = timedelta(seconds=30)
 
 
 class SocketGateway:
-    def __init__(self, *, handlers: Mapping[str, EventHandler]) -> None:
+    def __init__(
+        self,
+        *,
+        handlers: Mapping[str, EventHandler],
+        connect_hooks: Sequence[ConnectionHook],
+        disconnect_hooks: Sequence[ConnectionHook],
+    ) -> None:
         self.handlers = handlers
+        self.connect_hooks = connect_hooks
+        self.disconnect_hooks = disconnect_hooks
         self.revocation_task: asyncio.Task[None] | None = None
         self.server = socketio.AsyncServer(
             async_mode="asgi",
@@ -47,6 +61,7 @@ class SocketGateway:
             max_http_buffer_size=settings.DATA_UPLOAD_MAX_MEMORY_SIZE,
         )
         self.server.on("connect", self.handle_connect)
+        self.server.on("disconnect", self.handle_disconnect)
         self.server.on("*", self.handle_event)
 
     async def handle_connect(self, sid: str, environ: dict[str, Any], auth: object = None) -> None:
@@ -56,19 +71,24 @@ class SocketGateway:
             socket_error = build_socket_error(error)
             raise SocketRefusedError(socket_error["message"], socket_error) from error
 
-        await self.server.save_session(sid, {"device_session_id": device_session.id})
+        await self.server.save_session(sid, {"device_session": device_session})
         await self.server.enter_room(sid, get_user_room(device_session.user_id))
         await self.server.enter_room(sid, get_device_room(device_session.id))
         # Daphne has no lifespan events, so the first connection starts the task.
         if self.revocation_task is None:
             self.revocation_task = asyncio.create_task(self.poll_revocations())
+        await run_in_socket_thread(run_hooks, self.connect_hooks, device_session.user, sid)
+
+    async def handle_disconnect(self, sid: str, reason: object) -> None:
+        user = (await self.server.get_session(sid))["device_session"].user
+        await run_in_socket_thread(run_hooks, self.disconnect_hooks, user, sid)
 
     async def handle_event(self, event: str, sid: str, *arguments: object) -> dict[str, Any]:
         socket_session = await self.server.get_session(sid)
         return await run_in_socket_thread(
             dispatch_event,
             handler=self.handlers.get(event),
-            device_session_id=socket_session["device_session_id"],
+            device_session_id=socket_session["device_session"].id,
             payload=arguments[0] if arguments else None,
         )
 

@@ -1,24 +1,34 @@
 """The event and the notifications that follow a new match."""
 
-from itertools import permutations
-
+from playbow.accounts.models import User
 from playbow.chat.events import MATCH_NEW
 from playbow.chat.selectors import get_match_rows
-from playbow.matches.models import Match
+from playbow.matches.models import Match, MatchMember
 from playbow.notifications.kinds import NotificationKind
 from playbow.notifications.services import notify_users
 
 
-def announce_pair_match(match: Match) -> None:
-    members = list(match.members.select_related("user"))
+def announce_match(match: Match, swiper: User) -> None:
     # A new match has no messages, so its row is the same for every member.
-    MATCH_NEW.emit(get_match_rows(members[0].user).get(id=match.id), user_ids=match.member_ids)
-    for recipient, other_member in permutations(members):
+    row = get_match_rows(swiper).get(id=match.id)
+    MATCH_NEW.emit(row, user_ids=match.member_ids)
+    members = row.members.all()
+    is_pair = match.kind == Match.Kind.PAIR
+    for recipient in members:
+        actor = next(member.user for member in members if member.has_booped and member != recipient)
         notify_users(
             recipient_ids=[recipient.user_id],
-            actor=other_member.user,
-            kind=NotificationKind.MATCH,
-            title="It's a match!",
-            body=f"You and {other_member.user.name} booped each other's dogs.",
+            actor=actor,
+            kind=NotificationKind.MATCH if is_pair else NotificationKind.GROUP_MATCH,
+            title="It's a match!" if is_pair else "It's a group match!",
+            body=describe_match(match, recipient, actor),
             target_id=match.id,
         )
+
+
+def describe_match(match: Match, recipient: MatchMember, actor: User) -> str:
+    if match.kind == Match.Kind.PAIR:
+        return f"You and {actor.name} booped each other's dogs."
+    if recipient.has_booped:
+        return f"You and {actor.name} booped the same dog."
+    return f"{actor.name} and a friend both booped your dog."

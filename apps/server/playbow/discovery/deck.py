@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Q, QuerySet
 
 from playbow.accounts.models import User
 from playbow.blocks.selectors import build_visibility_filter
@@ -20,32 +20,23 @@ def get_deck(*, viewer: User, selected_dog_id: UUID | None) -> list[DogProfile]:
     """Return the nearest dogs that `viewer` has not swiped."""
     selected_dog = get_selected_dog(viewer, selected_dog_id)
     origin = get_location(viewer)
-    nearest_dogs = (
-        Dog.objects.filter(build_deck_filter(viewer, origin, get_filter(viewer)))
-        .select_related("owner__location")
-        .order_by(ChordDistance("owner__location__point", origin))
-    )
+    nearest_dogs = get_nearest_dogs(viewer, origin).select_related("owner__location")
     with force_index_order():
         dogs = list(nearest_dogs[:DECK_PAGE_SIZE])
-    return [
-        DogProfile(
-            dog=dog,
-            distance_km=compute_public_distance_km(origin, dog.owner.location),
-            compatibility=compute_compatibility(selected_dog.quiz_vector, dog.quiz_vector),
-        )
-        for dog in dogs
-    ]
+    return build_cards(dogs, origin=origin, selected_dog=selected_dog)
+
+
+def get_nearest_dogs(viewer: User, origin: Location) -> QuerySet[Dog]:
+    dogs = Dog.objects.filter(build_deck_filter(viewer, origin, get_filter(viewer)))
+    return dogs.order_by(ChordDistance("owner__location__point", origin))
 
 
 def build_deck_filter(viewer: User, origin: Location, deck_filter: Filter) -> Q:
     """Return the condition on Dog for membership in the deck of `viewer`."""
-    excluded_user_ids = DeckExclusion.objects.filter(user=viewer).values("excluded_user_id")
     condition = (
-        build_visibility_filter(viewer, "owner")
+        build_eligibility_filter(viewer)
         & Q(owner__location__isnull=False)
         & build_radius_filter("owner__location__point", origin, deck_filter.max_km)
-        & ~Q(owner=viewer)
-        & ~Q(owner__in=excluded_user_ids)
         & ~Q(id__in=viewer.swipes.values("dog_id"))
     )
     if deck_filter.gender != FILTER_ANY:
@@ -55,3 +46,24 @@ def build_deck_filter(viewer: User, origin: Location, deck_filter: Filter) -> Q:
     if deck_filter.dog_sizes:
         condition &= Q(size__in=deck_filter.dog_sizes)
     return condition
+
+
+def build_eligibility_filter(viewer: User) -> Q:
+    """Return the condition on Dog that its owner can match with `viewer`."""
+    excluded_user_ids = DeckExclusion.objects.filter(user=viewer).values("excluded_user_id")
+    return (
+        build_visibility_filter(viewer, "owner")
+        & ~Q(owner=viewer)
+        & ~Q(owner__in=excluded_user_ids)
+    )
+
+
+def build_cards(dogs: list[Dog], *, origin: Location, selected_dog: Dog) -> list[DogProfile]:
+    return [
+        DogProfile(
+            dog=dog,
+            distance_km=compute_public_distance_km(origin, dog.owner.location),
+            compatibility=compute_compatibility(selected_dog.quiz_vector, dog.quiz_vector),
+        )
+        for dog in dogs
+    ]

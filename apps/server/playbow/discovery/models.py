@@ -3,6 +3,7 @@ from django.utils import timezone
 
 from playbow.accounts.models import User
 from playbow.core.models import UuidModel
+from playbow.group_sessions.models import GroupSession
 from playbow.matches.models import Match
 from playbow.profiles.models import Dog
 
@@ -16,8 +17,12 @@ class Swipe(UuidModel):
     dog = models.ForeignKey(Dog, models.CASCADE, related_name="+")
     direction = models.CharField(max_length=4, choices=Direction)
     client_id = models.UUIDField()
-    # Stored so that a replayed swipe returns its first result.
+    session = models.ForeignKey(GroupSession, models.SET_NULL, null=True, related_name="+")
+    # The swiper's own dog, which a group match shows.
+    selected_dog = models.ForeignKey(Dog, models.SET_NULL, null=True, related_name="+")
+    # The result is stored so that a replayed swipe can return it.
     created_matches = models.ManyToManyField(Match, related_name="+")
+    is_group_limit_reached = models.BooleanField(default=False)
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:

@@ -7,6 +7,11 @@ from playbow.discovery.models import Swipe
 from playbow.photos.serializers import PhotoUrlField
 from playbow.profiles.models import Dog, PersonalityType
 from playbow.profiles.selectors import DogProfile
+from playbow.profiles.serializers import SelectedDogQuerySerializer
+
+
+class DeckQuerySerializer(SelectedDogQuerySerializer):
+    session_id = serializers.UUIDField(required=False)
 
 
 class DeckCardSerializer(serializers.Serializer[DogProfile]):
@@ -32,7 +37,10 @@ class SwipeSerializer(serializers.Serializer[Any]):
     client_id = serializers.UUIDField()
     dog_id = serializers.UUIDField()
     direction = serializers.ChoiceField(Swipe.Direction.choices)
+    session_id = serializers.UUIDField(required=False, allow_null=True)
+    selected_dog_id = serializers.UUIDField(required=False)
 
 
 class SwipeResultSerializer(serializers.Serializer[Any]):
     matches = MatchSerializer(many=True)
+    is_group_limit_reached = serializers.BooleanField()

@@ -6,16 +6,27 @@ from playbow.accounts.base_views import UserView
 from playbow.chat.selectors import get_match_rows
 from playbow.core.serializers import validate_input
 from playbow.discovery.deck import get_deck
-from playbow.discovery.serializers import DeckSerializer, SwipeResultSerializer, SwipeSerializer
+from playbow.discovery.group_deck import build_shared_deck, get_group_deck
+from playbow.discovery.serializers import (
+    DeckQuerySerializer,
+    DeckSerializer,
+    SwipeResultSerializer,
+    SwipeSerializer,
+)
 from playbow.discovery.swipes import record_swipe
-from playbow.profiles.serializers import SelectedDogQuerySerializer
+from playbow.group_sessions.selectors import get_group_state
+from playbow.group_sessions.serializers import GroupJoinSerializer, GroupSessionSerializer
+from playbow.group_sessions.services import join_session
 
 
 class DeckView(UserView):
-    @extend_schema(parameters=[SelectedDogQuerySerializer], responses=DeckSerializer)
+    @extend_schema(parameters=[DeckQuerySerializer], responses=DeckSerializer)
     def get(self, request: Request) -> Response:
-        query = validate_input(SelectedDogQuerySerializer, request.query_params)
-        cards = get_deck(viewer=self.user, **query)
+        query = validate_input(DeckQuerySerializer, request.query_params)
+        if "session_id" in query:
+            cards = get_group_deck(viewer=self.user, **query)
+        else:
+            cards = get_deck(viewer=self.user, **query)
         return Response(DeckSerializer({"results": cards}).data)
 
 
@@ -23,5 +34,17 @@ class SwipeView(UserView):
     @extend_schema(request=SwipeSerializer, responses=SwipeResultSerializer)
     def post(self, request: Request) -> Response:
         swipe = record_swipe(swiper=self.user, **validate_input(SwipeSerializer, request.data))
-        matches = get_match_rows(self.user).filter(id__in=swipe.created_matches.values("id"))
-        return Response(SwipeResultSerializer({"matches": matches}).data)
+        match_ids = list(swipe.created_matches.values_list("id", flat=True))
+        result = {
+            "matches": get_match_rows(self.user).filter(id__in=match_ids) if match_ids else [],
+            "is_group_limit_reached": swipe.is_group_limit_reached,
+        }
+        return Response(SwipeResultSerializer(result).data)
+
+
+class GroupSessionJoinView(UserView):
+    @extend_schema(request=GroupJoinSerializer, responses=GroupSessionSerializer)
+    def post(self, request: Request) -> Response:
+        values = validate_input(GroupJoinSerializer, request.data)
+        session = join_session(guest=self.user, build_deck=build_shared_deck, **values)
+        return Response(GroupSessionSerializer(get_group_state(session, self.user.id)).data)

@@ -1,0 +1,61 @@
+"""The deck that the two members of a group session share."""
+
+import random
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+
+from playbow.accounts.models import User
+from playbow.core.query_planner import force_index_order
+from playbow.discovery.deck import (
+    DECK_PAGE_SIZE,
+    build_cards,
+    build_deck_filter,
+    build_eligibility_filter,
+    get_nearest_dogs,
+)
+from playbow.group_sessions.models import GroupSession
+from playbow.group_sessions.selectors import get_active_sessions
+from playbow.profiles.models import Dog
+from playbow.profiles.selectors import DogProfile, get_filter, get_location, get_selected_dog
+
+MAX_SHARED_DECK_SIZE = 200
+
+
+def build_shared_deck(host: User, guest: User) -> list[UUID]:
+    """Return the ids of dogs that are in both members' own decks."""
+    guest_condition = build_deck_filter(guest, get_location(guest), get_filter(guest))
+    dogs = get_nearest_dogs(host, get_location(host)).filter(guest_condition)
+    with force_index_order():
+        dog_ids = list(dogs.values_list("id", flat=True)[:MAX_SHARED_DECK_SIZE])
+    # Nearest-first order would let the guest locate the host.
+    random.shuffle(dog_ids)
+    return dog_ids
+
+
+def get_shared_dogs(session: GroupSession) -> QuerySet[Dog]:
+    """Return the stored deck's dogs that both members may still see."""
+    dogs = Dog.objects.filter(id__in=session.deck_dog_ids)
+    for member in filter(None, (session.host, session.guest)):
+        dogs = dogs.filter(build_eligibility_filter(member))
+    return dogs
+
+
+def get_group_deck(
+    *, viewer: User, session_id: UUID, selected_dog_id: UUID | None
+) -> list[DogProfile]:
+    """Return the next dogs of the shared deck that `viewer` has not swiped."""
+    sessions = get_active_sessions(viewer.id).select_related("host", "guest")
+    session = get_object_or_404(sessions, id=session_id)
+    unswiped_dogs = get_shared_dogs(session).exclude(id__in=viewer.swipes.values("dog_id"))
+    unswiped_ids = set(unswiped_dogs.values_list("id", flat=True))
+    page_ids = [dog_id for dog_id in session.deck_dog_ids if dog_id in unswiped_ids][
+        :DECK_PAGE_SIZE
+    ]
+    dogs = Dog.objects.filter(id__in=page_ids).select_related("owner__location")
+    return build_cards(
+        sorted(dogs, key=lambda dog: page_ids.index(dog.id)),
+        origin=get_location(viewer),
+        selected_dog=get_selected_dog(viewer, selected_dog_id),
+    )

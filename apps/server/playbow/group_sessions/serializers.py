@@ -1,0 +1,25 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from playbow.group_sessions.models import CODE_LENGTH, GroupSession
+from playbow.group_sessions.selectors import FriendStatus, GroupState
+from playbow.profiles.serializers import OwnerSummarySerializer
+
+
+class GroupSessionSerializer(serializers.Serializer[GroupState]):
+    id = serializers.UUIDField(source="session.id")
+    code = serializers.CharField(source="session.code", max_length=CODE_LENGTH)
+    state = serializers.ChoiceField(GroupSession.State.choices, source="session.state")
+    host_id = serializers.UUIDField(source="session.host_id")
+    guest_id = serializers.UUIDField(source="session.guest_id", allow_null=True)
+    expires_at = serializers.DateTimeField(source="session.expires_at")
+    friend = OwnerSummarySerializer(allow_null=True)
+    friend_status = serializers.ChoiceField(FriendStatus.choices)
+
+
+class GroupJoinSerializer(serializers.Serializer[Any]):
+    code = serializers.CharField(max_length=32)
+
+    def validate_code(self, code: str) -> str:
+        return "".join(code.split()).upper()

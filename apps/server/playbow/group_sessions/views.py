@@ -1,0 +1,45 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from playbow.accounts.base_views import UserListView, UserView
+from playbow.accounts.models import User
+from playbow.core.pagination import CursorPagination
+from playbow.group_sessions.selectors import get_friends, get_group_state, get_open_sessions
+from playbow.group_sessions.serializers import GroupSessionSerializer
+from playbow.group_sessions.services import create_session, end_session
+from playbow.profiles.serializers import OwnerSummarySerializer
+
+
+class GroupSessionCreateView(UserView):
+    @extend_schema(request=None, responses={201: GroupSessionSerializer})
+    def post(self, request: Request) -> Response:
+        state = get_group_state(create_session(host=self.user), self.user.id)
+        return Response(GroupSessionSerializer(state).data, status=201)
+
+
+class CurrentGroupSessionView(UserView):
+    @extend_schema(responses={200: GroupSessionSerializer, 204: None})
+    def get(self, request: Request) -> Response:
+        session = get_open_sessions(self.user.id).first()
+        if session is None:
+            return Response(status=204)
+        return Response(GroupSessionSerializer(get_group_state(session, self.user.id)).data)
+
+
+class GroupSessionEndView(UserView):
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request, id: UUID) -> Response:
+        end_session(user=self.user, session_id=id)
+        return Response(status=204)
+
+
+class FriendListView(UserListView):
+    serializer_class = OwnerSummarySerializer
+    pagination_class = CursorPagination
+
+    def get_queryset(self) -> QuerySet[User]:
+        return get_friends(self.user)
