@@ -2,11 +2,11 @@ from collections import defaultdict
 from typing import ClassVar
 from uuid import UUID
 
-from playbow.notifications.push import PushPayload
+from playbow.notifications.push import PushPayload, PushSender
 
 
-class FakePushSender:
-    """A PushSender that records payloads in memory."""
+class FakePushSender(PushSender):
+    """Records payloads in memory."""
 
     payloads_by_user_id: ClassVar[defaultdict[UUID, list[PushPayload]]] = defaultdict(list)
 

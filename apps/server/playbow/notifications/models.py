@@ -2,13 +2,14 @@ from django.db import models
 from django.utils import timezone
 
 from playbow.accounts.models import DeviceSession, User
-from playbow.core.models import UuidModel
 from playbow.notifications.kinds import NotificationKind
 
 
-class Notification(UuidModel):
+class Notification(models.Model):
+    # The id in the API. All recipients of one push share it, and therefore share one payload.
+    push_id = models.UUIDField()
     recipient = models.ForeignKey(User, models.CASCADE, related_name="+", db_index=False)
-    # The user whom the text is about. A block or a ban of that user hides the row.
+    # The only user whom the text may name. A block or a ban of that user hides the row.
     actor = models.ForeignKey(User, models.CASCADE, related_name="+")
     kind = models.CharField(max_length=32, choices=NotificationKind)
     title = models.TextField()
@@ -19,6 +20,16 @@ class Notification(UuidModel):
 
     class Meta:
         indexes = [models.Index(fields=["recipient", "-created_at"], name="notification_inbox")]
+
+
+class QueuedEmail(models.Model):
+    """An email that is stored with its cause, and retried until the SMTP server accepts it."""
+
+    # The only user whom the text may name.
+    actor = models.ForeignKey(User, models.CASCADE, related_name="+")
+    content = models.JSONField()
+    created_at = models.DateTimeField(default=timezone.now)
+    next_attempt_at = models.DateTimeField(default=timezone.now, db_index=True)
 
 
 class NotificationSettings(models.Model):

@@ -1,6 +1,8 @@
 """The push transport. `settings.PUSH_SENDER` names the class in use."""
 
-from typing import Any, Protocol
+import logging
+from abc import ABC, abstractmethod
+from typing import Any
 from uuid import UUID
 
 from django.conf import settings
@@ -10,21 +12,39 @@ from playbow.core.events import get_device_room
 from playbow.notifications.events import PUSH_MESSAGE
 from playbow.notifications.selectors import get_active_push_tokens
 
+logger = logging.getLogger(__name__)
+
 PushPayload = dict[str, Any]
 
 
-class PushSender(Protocol):
+class PushSender(ABC):
+    @abstractmethod
     def send(self, user_id: UUID, payload: PushPayload) -> None:
         """Deliver `payload` to the user's registered devices. An exception causes a retry."""
 
+    def send_batch(self, user_ids: list[UUID], payload: PushPayload) -> list[UUID]:
+        """Deliver `payload` to each user, and return the ids for which delivery failed."""
+        failed_user_ids = []
+        for user_id in user_ids:
+            try:
+                self.send(user_id, payload)
+            except Exception as error:
+                logger.warning("Push %s failed with %s.", payload["id"], type(error).__name__)
+                failed_user_ids.append(user_id)
+        return failed_user_ids
 
-class SocketPushSender:
+
+class SocketPushSender(PushSender):
     """Delivers pushes over Socket.IO, which reaches only a running app."""
 
     def send(self, user_id: UUID, payload: PushPayload) -> None:
-        push_tokens = get_active_push_tokens().filter(user_id=user_id)
-        rooms = [get_device_room(push_token.device_session_id) for push_token in push_tokens]
-        PUSH_MESSAGE.publish(payload, rooms=rooms)
+        self.send_batch([user_id], payload)
+
+    def send_batch(self, user_ids: list[UUID], payload: PushPayload) -> list[UUID]:
+        push_tokens = get_active_push_tokens().filter(user_id__in=user_ids)
+        session_ids = push_tokens.values_list("device_session_id", flat=True)
+        PUSH_MESSAGE.publish(payload, rooms=list(map(get_device_room, session_ids)))
+        return []
 
 
 def get_push_sender() -> PushSender:

@@ -7,7 +7,7 @@ from playbow.notifications.models import Notification, NotificationSettings, Pus
 
 
 class PushPayloadSerializer(serializers.Serializer[Notification]):
-    id = serializers.UUIDField()
+    id = serializers.UUIDField(source="push_id")
     kind = serializers.ChoiceField(NotificationKind.choices)
     title = serializers.CharField()
     body = serializers.CharField()

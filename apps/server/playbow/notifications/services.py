@@ -1,15 +1,16 @@
 from collections.abc import Iterable
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from django.utils import timezone
 
 from playbow.accounts.models import DeviceSession, User
 from playbow.blocks.selectors import get_visible_users
+from playbow.core.emails import Email
 from playbow.core.transactions import call_on_commit
 from playbow.notifications.events import PUSH_MESSAGE
 from playbow.notifications.kinds import TOGGLE_BY_KIND, NotificationKind, get_queue_name
-from playbow.notifications.models import Notification, NotificationSettings, PushToken
-from playbow.notifications.tasks import deliver_push
+from playbow.notifications.models import Notification, NotificationSettings, PushToken, QueuedEmail
+from playbow.notifications.tasks import deliver_push, send_queued_emails
 
 
 def notify_users(
@@ -20,36 +21,45 @@ def notify_users(
     title: str,
     body: str,
     target_id: UUID,
-) -> list[Notification]:
+) -> list[UUID]:
     """Store a notification for each recipient, and push it after the transaction commits.
 
     Recipients who disabled `kind`, or whom `actor` cannot see, are skipped. A chat message is
-    pushed but not stored.
+    pushed but not stored. Returns the ids of the users who are notified.
     """
     recipients = get_visible_users(actor).filter(id__in=recipient_ids)
     if kind in TOGGLE_BY_KIND:
         recipients = recipients.exclude(**{f"notification_settings__{TOGGLE_BY_KIND[kind]}": False})
-    notifications = [
-        Notification(
-            recipient_id=recipient_id,
-            actor=actor,
-            kind=kind,
-            title=title,
-            body=body,
-            target_id=target_id,
-        )
-        for recipient_id in recipients.values_list("id", flat=True)
-    ]
+    user_ids = list(recipients.values_list("id", flat=True))
+    if not user_ids:
+        return []
+
+    fields = {
+        "push_id": uuid4(),
+        "kind": kind,
+        "title": title,
+        "body": body,
+        "target_id": target_id,
+    }
     if kind != NotificationKind.MESSAGE:
-        Notification.objects.bulk_create(notifications)
-    for notification in notifications:
-        arguments = (notification.recipient_id, PUSH_MESSAGE.serialize(notification))
-        call_on_commit(deliver_push.apply_async, arguments, queue=get_queue_name(kind))
-    return notifications
+        Notification.objects.bulk_create(
+            Notification(recipient_id=user_id, actor_id=actor.id, **fields) for user_id in user_ids
+        )
+    arguments = (user_ids, PUSH_MESSAGE.serialize(fields))
+    call_on_commit(deliver_push.apply_async, arguments, queue=get_queue_name(kind))
+    return user_ids
+
+
+def queue_email(email: Email, *, actor: User) -> None:
+    """Store `email` in the current transaction, and have it sent after the commit."""
+    # An Apple account can lack an address.
+    if email["to"]:
+        QueuedEmail.objects.create(actor=actor, content=email)
+        call_on_commit(send_queued_emails.delay)
 
 
 def mark_notifications_read(*, user: User, notification_ids: list[UUID]) -> None:
-    notifications = Notification.objects.filter(recipient=user, id__in=notification_ids)
+    notifications = Notification.objects.filter(recipient=user, push_id__in=notification_ids)
     notifications.filter(read_at=None).update(read_at=timezone.now())
 
 

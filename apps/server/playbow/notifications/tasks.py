@@ -1,20 +1,35 @@
 from datetime import timedelta
 from uuid import UUID
 
-from celery import shared_task
+from celery import Task, shared_task
+from django.db import DatabaseError
 from django.utils import timezone
 
-from playbow.notifications.models import Notification
+from playbow.notifications.email_delivery import send_next_queued_email
+from playbow.notifications.models import Notification, QueuedEmail
 from playbow.notifications.push import PushPayload, get_push_sender
 
+MAX_PUSH_RETRIES = 3
 NOTIFICATION_RETENTION = timedelta(days=30)
 
 
-@shared_task(autoretry_for=(Exception,), max_retries=3, retry_backoff=2, retry_jitter=False)
-def deliver_push(user_id: UUID, payload: PushPayload) -> None:
-    get_push_sender().send(user_id, payload)
+@shared_task(
+    bind=True, autoretry_for=(DatabaseError,), max_retries=MAX_PUSH_RETRIES, default_retry_delay=5
+)
+def deliver_push(task: "Task[..., None]", user_ids: list[UUID], payload: PushPayload) -> None:
+    failed_user_ids = get_push_sender().send_batch(user_ids, payload)
+    if failed_user_ids and task.request.retries < MAX_PUSH_RETRIES:
+        raise task.retry(args=(failed_user_ids, payload))
+
+
+@shared_task
+def send_queued_emails() -> None:
+    while send_next_queued_email():
+        pass
 
 
 @shared_task
 def purge_old_notifications() -> None:
-    Notification.objects.filter(created_at__lt=timezone.now() - NOTIFICATION_RETENTION).delete()
+    cutoff = timezone.now() - NOTIFICATION_RETENTION
+    Notification.objects.filter(created_at__lt=cutoff).delete()
+    QueuedEmail.objects.filter(created_at__lt=cutoff).delete()

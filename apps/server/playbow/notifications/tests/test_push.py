@@ -7,7 +7,7 @@ from playbow.notifications.push import SocketPushSender
 from playbow.notifications.tasks import deliver_push
 from test_support.clients import create_client
 
-PAYLOAD = {"title": "Title"}
+PAYLOAD = {"id": "push-id", "title": "Title"}
 
 
 def register_device(user):
@@ -18,7 +18,7 @@ def test_failing_push_is_retried_three_times_then_dropped(ana, monkeypatch):
     send = Mock(side_effect=ConnectionError)
     monkeypatch.setattr(FakePushSender, "send", send)
 
-    deliver_push.delay(ana.id, PAYLOAD)
+    deliver_push.delay([ana.id], PAYLOAD)
 
     assert send.call_count == 4
 
@@ -27,9 +27,18 @@ def test_retries_stop_after_success(ana, monkeypatch):
     send = Mock(side_effect=[ConnectionError, None])
     monkeypatch.setattr(FakePushSender, "send", send)
 
-    deliver_push.delay(ana.id, PAYLOAD)
+    deliver_push.delay([ana.id], PAYLOAD)
 
     assert send.call_count == 2
+
+
+def test_only_failed_recipient_is_retried(ana, ben, monkeypatch):
+    send = Mock(side_effect=[ConnectionError, None, None])
+    monkeypatch.setattr(FakePushSender, "send", send)
+
+    deliver_push.delay([ana.id, ben.id], PAYLOAD)
+
+    assert [call.args[0] for call in send.call_args_list] == [ana.id, ben.id, ana.id]
 
 
 def test_socket_sender_emits_to_registered_device(ana, socket_events):

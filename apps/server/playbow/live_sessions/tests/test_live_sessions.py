@@ -1,0 +1,98 @@
+from datetime import timedelta
+
+import pytest
+from django.utils import timezone
+
+from playbow.accounts.models import User
+from playbow.live_sessions.models import LiveSession
+from playbow.parks.models import Park
+from test_support.clients import create_client, get_results
+from test_support.factories import DogFactory, UserFactory, build_coordinates, create_owner
+from test_support.live_sessions import post_live_session
+from test_support.queries import count_request_queries
+
+
+def get_live_names(viewer):
+    return [session["owner"]["name"] for session in get_results(viewer, "/live-sessions")]
+
+
+def end_session(owner, response):
+    create_client(owner).delete(f"/live-sessions/{response.json()['id']}")
+
+
+def test_parks_are_listed_nearest_first_within_distance(ana):
+    Park.objects.all().delete()
+    for distance_km in (6, 2, 11):
+        Park.objects.create(name="Park", **build_coordinates(distance_km))
+
+    assert [park["distanceKm"] for park in get_results(ana, "/parks")] == [2, 6]
+
+
+def test_distance_is_measured_to_park_not_to_owner(ana, ben):
+    post_live_session(create_owner(distance_km=40, name="Visitor"), distance_km=5)
+    post_live_session(ben, distance_km=11)
+
+    assert get_live_names(ana) == ["Visitor"]
+
+
+def test_own_session_is_listed_at_any_distance(ana):
+    post_live_session(ana, distance_km=40)
+
+    assert get_live_names(ana) == ["Ana"]
+
+
+@pytest.mark.parametrize(("age_seconds", "expected_names"), [(1799, ["Ben"]), (1800, [])])
+def test_session_expires_at_its_end(ana, ben, time_machine, age_seconds, expected_names):
+    time_machine.move_to(timezone.now(), tick=False)
+    post_live_session(ben)
+    time_machine.shift(age_seconds)
+
+    assert get_live_names(ana) == expected_names
+
+
+def test_session_can_be_ended_early(ana, ben):
+    end_session(ben, post_live_session(ben))
+
+    assert get_live_names(ana) == []
+
+
+def test_owner_picks_which_dogs_come(ana):
+    second_dog = DogFactory(owner=ana, name="Second")
+
+    session = post_live_session(ana, dogIds=[second_dog.id]).json()
+
+    assert [dog["name"] for dog in session["dogs"]] == ["Second"]
+
+
+def test_dog_of_another_owner_is_refused(ana, ben):
+    assert post_live_session(ana, dogIds=[ben.dog.id]).status_code == 404
+
+
+def test_other_duration_is_refused(ana):
+    assert list(post_live_session(ana, durationMinutes=45).json()["fields"]) == ["durationMinutes"]
+
+
+def test_going_live_twice_is_refused(ana):
+    post_live_session(ana)
+
+    assert post_live_session(ana).json()["code"] == "already_live"
+
+
+def test_seventh_session_in_one_hour_is_refused(ana):
+    for _ in range(6):
+        end_session(ana, post_live_session(ana))
+
+    assert post_live_session(ana).json()["code"] == "live_limit"
+
+
+def test_2000_live_owners_need_same_query_count_as_one(ana, ben):
+    post_live_session(ben)
+    expected_count = count_request_queries(ana, "/live-sessions")
+    times = {"started_at": timezone.now(), "ends_at": timezone.now() + timedelta(hours=1)}
+    LiveSession.objects.bulk_create(
+        LiveSession(user=user, park_name="Park", **times, **build_coordinates(1))
+        for user in User.objects.bulk_create(UserFactory.build_batch(1999))
+    )
+
+    assert count_request_queries(ana, "/live-sessions") == expected_count
+    assert len(get_live_names(ana)) == 100
