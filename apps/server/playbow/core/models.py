@@ -8,3 +8,9 @@ class UuidModel(models.Model):
 
     class Meta:
         abstract = True
+
+
+class SchedulerHeartbeat(models.Model):
+    """A single row that shows when a scheduled task last reached the safety worker."""
+
+    at = models.DateTimeField()

@@ -1,6 +1,7 @@
 """Fields and helpers that every app's serializers share."""
 
 import math
+from datetime import datetime
 from typing import Any
 
 from djangorestframework_camel_case.util import camelize
@@ -34,6 +35,15 @@ class OptionalTextField(TextField):
 
     def run_validation(self, data: object = serializers.empty) -> str | None:
         return super().run_validation(data) or None
+
+
+class AwareDateTimeField(serializers.DateTimeField):
+    """Refuses a time without an offset, which DateTimeField would silently read as UTC."""
+
+    def enforce_timezone(self, value: datetime) -> datetime:
+        if value.tzinfo is None:
+            raise ValidationError("The time needs a UTC offset, such as Z or +01:00.")
+        return super().enforce_timezone(value)
 
 
 class QuerySerializer(serializers.Serializer[Any]):

@@ -1,0 +1,120 @@
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from playbow.accounts.base_views import UserListView, UserView
+from playbow.accounts.models import User
+from playbow.core.pagination import CursorPagination
+from playbow.core.serializers import validate_input
+from playbow.meetups import check_ins, departure_timers, services, share_links
+from playbow.meetups.details import build_meetup_details, get_meetup_detail, prefetch_details
+from playbow.meetups.selectors import get_current_meetups
+from playbow.meetups.serializers import (
+    CheckInSerializer,
+    DepartureTimerExtensionSerializer,
+    DepartureTimerStartSerializer,
+    MeetupInputSerializer,
+    MeetupSerializer,
+    ShareLinkSerializer,
+)
+
+
+def build_meetup_response(viewer: User, meetup_id: UUID, status: int = 200) -> Response:
+    detail = get_meetup_detail(viewer=viewer, meetup_id=meetup_id)
+    return Response(MeetupSerializer(detail).data, status=status)
+
+
+class MeetupPagination(CursorPagination):
+    ordering = "starts_at"
+
+
+class MeetupListView(UserListView):
+    serializer_class = MeetupSerializer
+    pagination_class = MeetupPagination
+
+    def list(self, request: Request) -> Response:
+        page = self.paginate_queryset(prefetch_details(get_current_meetups(self.user)))
+        details = build_meetup_details(self.user, page) if page else []
+        return self.get_paginated_response([MeetupSerializer(detail).data for detail in details])
+
+    @extend_schema(request=MeetupInputSerializer, responses={201: MeetupSerializer})
+    def post(self, request: Request) -> Response:
+        values = validate_input(MeetupInputSerializer, request.data)
+        meetup = services.propose_meetup(proposer=self.user, **values)
+        return build_meetup_response(self.user, meetup.id, status=201)
+
+
+class MeetupDetailView(UserView):
+    @extend_schema(responses=MeetupSerializer)
+    def get(self, request: Request, id: UUID) -> Response:
+        return build_meetup_response(self.user, id)
+
+
+class MeetupAcceptView(UserView):
+    @extend_schema(request=None, responses=MeetupSerializer)
+    def post(self, request: Request, id: UUID) -> Response:
+        services.accept_meetup(user=self.user, meetup_id=id)
+        return build_meetup_response(self.user, id)
+
+
+class MeetupDeclineView(UserView):
+    @extend_schema(request=None, responses=MeetupSerializer)
+    def post(self, request: Request, id: UUID) -> Response:
+        services.decline_meetup(user=self.user, meetup_id=id)
+        return build_meetup_response(self.user, id)
+
+
+class MeetupCancelView(UserView):
+    @extend_schema(request=None, responses=MeetupSerializer)
+    def post(self, request: Request, id: UUID) -> Response:
+        services.cancel_meetup(user=self.user, meetup_id=id)
+        return build_meetup_response(self.user, id)
+
+
+class CheckInView(UserView):
+    @extend_schema(request=None, responses={201: CheckInSerializer})
+    def post(self, request: Request, id: UUID) -> Response:
+        check_in = check_ins.record_arrival(user=self.user, meetup_id=id)
+        return Response(CheckInSerializer(check_in).data, status=201)
+
+
+class SafetyConfirmationView(UserView):
+    @extend_schema(request=None, responses=MeetupSerializer)
+    def post(self, request: Request, id: UUID) -> Response:
+        check_ins.confirm_safety(user=self.user, meetup_id=id)
+        return build_meetup_response(self.user, id)
+
+
+class HelpRequestView(UserView):
+    @extend_schema(request=None, responses=MeetupSerializer)
+    def post(self, request: Request, id: UUID) -> Response:
+        check_ins.request_help(user=self.user, meetup_id=id)
+        return build_meetup_response(self.user, id)
+
+
+class DepartureTimerView(UserView):
+    @extend_schema(request=DepartureTimerStartSerializer, responses=MeetupSerializer)
+    def post(self, request: Request, id: UUID) -> Response:
+        values = validate_input(DepartureTimerStartSerializer, request.data)
+        departure_timers.start_departure_timer(user=self.user, meetup_id=id, **values)
+        return build_meetup_response(self.user, id)
+
+    @extend_schema(request=DepartureTimerExtensionSerializer, responses=MeetupSerializer)
+    def put(self, request: Request, id: UUID) -> Response:
+        values = validate_input(DepartureTimerExtensionSerializer, request.data)
+        departure_timers.extend_departure_timer(user=self.user, meetup_id=id, **values)
+        return build_meetup_response(self.user, id)
+
+
+class ShareLinkView(UserView):
+    @extend_schema(request=None, responses={201: ShareLinkSerializer})
+    def post(self, request: Request, id: UUID) -> Response:
+        url = share_links.create_share_link(user=self.user, meetup_id=id)
+        return Response(ShareLinkSerializer({"url": url}).data, status=201)
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, id: UUID) -> Response:
+        share_links.revoke_share_link(user=self.user, meetup_id=id)
+        return Response(status=204)

@@ -1,0 +1,74 @@
+"""Invitation, confirmation and opt-out of email contacts."""
+
+from django.conf import settings
+from django.db import transaction
+from django.urls import reverse
+from django.utils.crypto import salted_hmac
+
+from playbow.accounts.locks import lock_users
+from playbow.accounts.models import User
+from playbow.core.rate_limits import enforce_rate_limit
+from playbow.notifications.services import queue_email
+from playbow.profiles.errors import IncompleteProfileError
+from playbow.safety_contacts import errors
+from playbow.safety_contacts.models import EmailContact, EmailOptOut
+
+MAX_EMAIL_CONTACT_COUNT = 3
+
+
+@transaction.atomic
+def invite_email_contact(*, user: User, name: str, email: str) -> EmailContact:
+    """Add a contact and send the invitation, unless `email` is already listed."""
+    lock_users([user.id])
+    existing_contact = user.email_contacts.filter(email=email).first()
+    if existing_contact is not None:
+        return existing_contact
+    check_invitation_is_allowed(user, email)
+    contact = user.email_contacts.create(name=name, email=email)
+    queue_email(
+        {
+            "to": email,
+            "subject": "Will you be a safety contact?",
+            "paragraphs": [
+                f"{user.name} uses Playbow to meet other dog owners, and would like you to know "
+                "that they're safe when they do.",
+                "If you agree, we'll email you when they arrive at a meetup, and if they don't "
+                "check in. You don't need the app. If you do nothing, you'll get no alerts.",
+            ],
+            "action": {"label": "Answer the request", "url": build_contact_page_url(contact)},
+        },
+        actor=user,
+    )
+    return contact
+
+
+def check_invitation_is_allowed(user: User, email: str) -> None:
+    if not user.name:
+        raise IncompleteProfileError
+    if email == user.email:
+        raise errors.OwnAddressError
+    if user.email_contacts.count() >= MAX_EMAIL_CONTACT_COUNT:
+        raise errors.EmailContactLimitError
+    enforce_rate_limit("invitation_per_user", user.id)
+    if EmailOptOut.objects.filter(email_hash=hash_email(email)).exists():
+        raise errors.OptedOutAddressError
+    enforce_rate_limit("invitation_per_address", email)
+
+
+def confirm_email_contact(contact: EmailContact) -> None:
+    contact.is_confirmed = True
+    contact.save(update_fields=["is_confirmed"])
+
+
+@transaction.atomic
+def opt_out_email_contact(contact: EmailContact) -> None:
+    EmailOptOut.objects.get_or_create(email_hash=hash_email(contact.email))
+    contact.delete()
+
+
+def build_contact_page_url(contact: EmailContact) -> str:
+    return settings.PUBLIC_URL + reverse("email-contact-page", args=[contact.token])
+
+
+def hash_email(email: str) -> str:
+    return salted_hmac("email_opt_out", email, algorithm="sha256").hexdigest()

@@ -1,0 +1,86 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from playbow.accounts.base_views import UserListView, UserView
+from playbow.accounts.models import User
+from playbow.core.pagination import CursorPagination
+from playbow.core.serializers import validate_input
+from playbow.profiles.serializers import OwnerSummarySerializer
+from playbow.safety_contacts import selectors
+from playbow.safety_contacts.email_contacts import invite_email_contact
+from playbow.safety_contacts.models import EmailContact
+from playbow.safety_contacts.serializers import (
+    EmailContactInputSerializer,
+    EmailContactSerializer,
+    SafetyContactInputSerializer,
+)
+from playbow.safety_contacts.services import add_safety_contact, remove_safety_contact
+
+
+class SafetyContactListView(UserListView):
+    serializer_class = OwnerSummarySerializer
+
+    def get_queryset(self) -> QuerySet[User]:
+        return selectors.get_safety_contacts(self.user).order_by("name")
+
+    @extend_schema(request=SafetyContactInputSerializer, responses={201: OwnerSummarySerializer})
+    def post(self, request: Request) -> Response:
+        values = validate_input(SafetyContactInputSerializer, request.data)
+        contact = add_safety_contact(user=self.user, **values)
+        return Response(OwnerSummarySerializer(contact).data, status=201)
+
+
+class SafetyContactDetailView(UserView):
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, id: UUID) -> Response:
+        remove_safety_contact(user_id=self.user.id, contact_id=id)
+        return Response(status=204)
+
+
+class CandidateListView(UserListView):
+    serializer_class = OwnerSummarySerializer
+    pagination_class = CursorPagination
+
+    def get_queryset(self) -> QuerySet[User]:
+        current_contacts = selectors.get_safety_contacts(self.user)
+        return selectors.get_eligible_contacts(self.user).exclude(id__in=current_contacts)
+
+
+class WatchedOwnerListView(UserListView):
+    serializer_class = OwnerSummarySerializer
+    pagination_class = CursorPagination
+
+    def get_queryset(self) -> QuerySet[User]:
+        return selectors.get_watched_owners(self.user)
+
+
+class WatchedOwnerDetailView(UserView):
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, id: UUID) -> Response:
+        remove_safety_contact(user_id=id, contact_id=self.user.id)
+        return Response(status=204)
+
+
+class EmailContactListView(UserListView):
+    serializer_class = EmailContactSerializer
+
+    def get_queryset(self) -> QuerySet[EmailContact]:
+        return self.user.email_contacts.order_by("created_at")
+
+    @extend_schema(request=EmailContactInputSerializer, responses={201: EmailContactSerializer})
+    def post(self, request: Request) -> Response:
+        values = validate_input(EmailContactInputSerializer, request.data)
+        contact = invite_email_contact(user=self.user, **values)
+        return Response(EmailContactSerializer(contact).data, status=201)
+
+
+class EmailContactDetailView(UserView):
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, id: UUID) -> Response:
+        get_object_or_404(self.user.email_contacts, id=id).delete()
+        return Response(status=204)
