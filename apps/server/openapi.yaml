@@ -3,10 +3,46 @@ info:
   title: Playbow API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: account_destroy
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /account/export:
+    get:
+      operationId: account_export_retrieve
+      tags:
+      - account
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: object
+                additionalProperties: {}
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/apple:
     post:
       operationId: auth_apple_create
-      description: Base class of the routes that need no access token.
       tags:
       - auth
       requestBody:
@@ -31,7 +67,6 @@ paths:
   /auth/email/start:
     post:
       operationId: auth_email_start_create
-      description: Base class of the routes that need no access token.
       tags:
       - auth
       requestBody:
@@ -52,7 +87,6 @@ paths:
   /auth/email/verify:
     post:
       operationId: auth_email_verify_create
-      description: Base class of the routes that need no access token.
       tags:
       - auth
       requestBody:
@@ -77,7 +111,6 @@ paths:
   /auth/logout:
     post:
       operationId: auth_logout_create
-      description: Base class of the routes that need no access token.
       tags:
       - auth
       requestBody:
@@ -98,7 +131,6 @@ paths:
   /auth/refresh:
     post:
       operationId: auth_refresh_create
-      description: Base class of the routes that need no access token.
       tags:
       - auth
       requestBody:
@@ -120,14 +152,92 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /blocks:
+    get:
+      operationId: blocks_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - blocks
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedBlockList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: blocks_create
+      tags:
+      - blocks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/BlockInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Block'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /blocks/{id}:
+    delete:
+      operationId: blocks_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /deck:
     get:
       operationId: deck_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       parameters:
       - in: query
         name: selectedDogId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: sessionId
         schema:
           type: string
           format: uuid
@@ -151,8 +261,6 @@ paths:
   /dogs:
     post:
       operationId: dogs_create
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - dogs
       requestBody:
@@ -179,8 +287,6 @@ paths:
   /dogs/{id}:
     get:
       operationId: dogs_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       parameters:
       - in: path
         name: id
@@ -212,8 +318,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: dogs_partial_update
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       parameters:
       - in: path
         name: id
@@ -245,8 +349,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: dogs_destroy
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       parameters:
       - in: path
         name: id
@@ -267,10 +369,246 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /dogs/{id}/quiz:
+    put:
+      operationId: dogs_quiz_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - dogs
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/QuizAnswersRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/QuizResult'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /email-contacts:
+    get:
+      operationId: email_contacts_list
+      tags:
+      - email-contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedEmailContactList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: email_contacts_create
+      tags:
+      - email-contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailContactInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/EmailContact'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /email-contacts/{id}:
+    delete:
+      operationId: email_contacts_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - email-contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /friends:
+    get:
+      operationId: friends_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - friends
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOwnerSummaryList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /group-sessions:
+    post:
+      operationId: group_sessions_create
+      tags:
+      - group-sessions
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupSession'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /group-sessions/{id}/end:
+    post:
+      operationId: group_sessions_end_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - group-sessions
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /group-sessions/current:
+    get:
+      operationId: group_sessions_current_retrieve
+      tags:
+      - group-sessions
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupSession'
+          description: ''
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /group-sessions/join:
+    post:
+      operationId: group_sessions_join_create
+      tags:
+      - group-sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupJoinRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GroupSession'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: health_retrieve
-      description: Base class of the routes that need no access token.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health/scheduler:
+    get:
+      operationId: health_scheduler_retrieve
       tags:
       - health
       responses:
@@ -282,10 +620,77 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /live-sessions:
+    get:
+      operationId: live_sessions_retrieve
+      tags:
+      - live-sessions
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveSessionList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: live_sessions_create
+      tags:
+      - live-sessions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LiveSessionInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LiveSession'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /live-sessions/{id}:
+    delete:
+      operationId: live_sessions_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - live-sessions
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /matches:
     get:
       operationId: matches_list
-      description: Answers GET with `get_queryset()` as `{results}`.
       parameters:
       - name: cursor
         required: false
@@ -313,8 +718,6 @@ paths:
   /matches/{id}:
     get:
       operationId: matches_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       parameters:
       - in: path
         name: id
@@ -339,10 +742,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /matches/{id}/leave:
+    post:
+      operationId: matches_leave_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /matches/{id}/messages:
     get:
       operationId: matches_messages_list
-      description: Answers GET with `get_queryset()` as `{results}`.
       parameters:
       - name: cursor
         required: false
@@ -376,8 +801,6 @@ paths:
   /matches/{id}/read:
     post:
       operationId: matches_read_create
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       parameters:
       - in: path
         name: id
@@ -407,8 +830,6 @@ paths:
   /matches/{id}/seen:
     post:
       operationId: matches_seen_create
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       parameters:
       - in: path
         name: id
@@ -432,8 +853,6 @@ paths:
   /matches/summary:
     get:
       operationId: matches_summary_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - matches
       security:
@@ -454,8 +873,6 @@ paths:
   /me:
     get:
       operationId: me_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - me
       security:
@@ -475,8 +892,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: me_partial_update
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - me
       requestBody:
@@ -502,8 +917,6 @@ paths:
   /me/filter:
     get:
       operationId: me_filter_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - me
       security:
@@ -523,8 +936,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     put:
       operationId: me_filter_update
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - me
       requestBody:
@@ -551,8 +962,6 @@ paths:
   /me/location:
     get:
       operationId: me_location_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - me
       security:
@@ -572,8 +981,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     put:
       operationId: me_location_update
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - me
       requestBody:
@@ -596,8 +1003,6 @@ paths:
   /me/notification-settings:
     get:
       operationId: me_notification_settings_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - me
       security:
@@ -617,8 +1022,6 @@ paths:
                 $ref: '#/components/schemas/Error'
     patch:
       operationId: me_notification_settings_partial_update
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - me
       requestBody:
@@ -644,8 +1047,6 @@ paths:
   /media:
     post:
       operationId: media_create
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - media
       requestBody:
@@ -669,10 +1070,364 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /meetups:
+    get:
+      operationId: meetups_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedMeetupList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: meetups_create
+      tags:
+      - meetups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MeetupInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}:
+    get:
+      operationId: meetups_retrieve
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}/accept:
+    post:
+      operationId: meetups_accept_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}/cancel:
+    post:
+      operationId: meetups_cancel_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}/check-ins:
+    post:
+      operationId: meetups_check_ins_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CheckIn'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}/decline:
+    post:
+      operationId: meetups_decline_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}/departure-timer:
+    post:
+      operationId: meetups_departure_timer_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartureTimerStartRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: meetups_departure_timer_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DepartureTimerExtensionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}/help:
+    post:
+      operationId: meetups_help_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}/safe:
+    post:
+      operationId: meetups_safe_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Meetup'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /meetups/{id}/share-link:
+    post:
+      operationId: meetups_share_link_create
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: meetups_share_link_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - meetups
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /notifications:
     get:
       operationId: notifications_list
-      description: Answers GET with `get_queryset()` as `{results}`.
       parameters:
       - name: cursor
         required: false
@@ -700,8 +1455,6 @@ paths:
   /notifications/read:
     post:
       operationId: notifications_read_create
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - notifications
       requestBody:
@@ -724,8 +1477,6 @@ paths:
   /notifications/summary:
     get:
       operationId: notifications_summary_retrieve
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - notifications
       security:
@@ -743,11 +1494,56 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /parks:
+    get:
+      operationId: parks_retrieve
+      tags:
+      - parks
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ParkList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /past-matches:
+    get:
+      operationId: past_matches_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - past-matches
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPastMatchList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /push-tokens:
     post:
       operationId: push_tokens_create
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - push-tokens
       requestBody:
@@ -767,11 +1563,182 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /quiz:
+    get:
+      operationId: quiz_retrieve
+      tags:
+      - quiz
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Quiz'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports:
+    post:
+      operationId: reports_create
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{id}:
+    patch:
+      operationId: reports_partial_update
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedReportDetailsRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /safety-contacts:
+    get:
+      operationId: safety_contacts_list
+      tags:
+      - safety-contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOwnerSummaryList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: safety_contacts_create
+      tags:
+      - safety-contacts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SafetyContactInputRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OwnerSummary'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /safety-contacts/{id}:
+    delete:
+      operationId: safety_contacts_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - safety-contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /safety-contacts/candidates:
+    get:
+      operationId: safety_contacts_candidates_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - safety-contacts
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOwnerSummaryList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /swipes:
     post:
       operationId: swipes_create
-      description: Exposes the caller, whom BearerAuthentication and IsAuthenticated
-        have already verified.
       tags:
       - swipes
       requestBody:
@@ -789,6 +1756,56 @@ paths:
               schema:
                 $ref: '#/components/schemas/SwipeResult'
           description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /watched-owners:
+    get:
+      operationId: watched_owners_list
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      tags:
+      - watched-owners
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOwnerSummaryList'
+          description: ''
+        default:
+          description: The request was refused or failed.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /watched-owners/{id}:
+    delete:
+      operationId: watched_owners_destroy
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - watched-owners
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           description: The request was refused or failed.
           content:
@@ -813,6 +1830,82 @@ components:
       - authorizationCode
       - identityToken
       - nonce
+    AttendeeSafety:
+      type: object
+      properties:
+        owner:
+          $ref: '#/components/schemas/OwnerSummary'
+        state:
+          enum:
+          - not_checked_in
+          - arrived
+          - check_in_missed
+          - departure_missed
+          - help_requested
+          - safe
+          type: string
+          x-spec-enum-id: b934f0ff4d93a115
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        hasOpenAlert:
+          type: boolean
+      required:
+      - hasOpenAlert
+      - owner
+      - state
+      - updatedAt
+    Block:
+      type: object
+      properties:
+        blockedId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - blockedId
+      - createdAt
+      - name
+    BlockInputRequest:
+      type: object
+      properties:
+        blockedId:
+          type: string
+          format: uuid
+      required:
+      - blockedId
+    CheckIn:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        meetupId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - arrived
+          - missed
+          type: string
+          x-spec-enum-id: d3c57cbbb32119fd
+        at:
+          type: string
+          format: date-time
+      required:
+      - at
+      - id
+      - kind
+      - meetupId
+      - userId
     Coordinates:
       type: object
       properties:
@@ -912,6 +2005,26 @@ components:
       - photoUrl
       - sex
       - size
+    DepartureTimerExtensionRequest:
+      type: object
+      properties:
+        dueAt:
+          type: string
+          format: date-time
+      required:
+      - dueAt
+    DepartureTimerStartRequest:
+      type: object
+      properties:
+        durationHours:
+          enum:
+          - 1
+          - 2
+          - 3
+          type: integer
+          x-spec-enum-id: 10f5ec9099956f1a
+      required:
+      - durationHours
     Dog:
       type: object
       properties:
@@ -1130,6 +2243,41 @@ components:
       - id
       - name
       - photoUrl
+    EmailContact:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 40
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        id:
+          type: string
+          format: uuid
+        isConfirmed:
+          type: boolean
+      required:
+      - email
+      - id
+      - isConfirmed
+      - name
+    EmailContactInputRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+      - name
     EmailStartRequest:
       type: object
       properties:
@@ -1245,6 +2393,169 @@ components:
       - accountType
       - gender
       - maxKm
+    GroupJoinRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - code
+    GroupSession:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        code:
+          type: string
+          maxLength: 6
+        state:
+          enum:
+          - waiting
+          - active
+          - ended
+          type: string
+          x-spec-enum-id: 7920bcc0280e8ed8
+        hostId:
+          type: string
+          format: uuid
+        guestId:
+          type: string
+          format: uuid
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+        friend:
+          allOf:
+          - $ref: '#/components/schemas/OwnerSummary'
+          nullable: true
+        friendStatus:
+          enum:
+          - waiting
+          - swiping
+          - offline
+          - left
+          type: string
+          x-spec-enum-id: c7d5b68aa32aaccc
+      required:
+      - code
+      - expiresAt
+      - friend
+      - friendStatus
+      - guestId
+      - hostId
+      - id
+      - state
+    Health:
+      type: object
+      properties:
+        isSchedulerRunning:
+          type: boolean
+      required:
+      - isSchedulerRunning
+    LiveEnd:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+      required:
+      - id
+      - userId
+    LiveSession:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        parkName:
+          type: string
+          maxLength: 120
+        id:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        owner:
+          $ref: '#/components/schemas/OwnerSummary'
+        dogs:
+          type: array
+          items:
+            $ref: '#/components/schemas/DogSummary'
+        startedAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+      required:
+      - dogs
+      - endsAt
+      - id
+      - lat
+      - lng
+      - owner
+      - parkName
+      - startedAt
+      - userId
+    LiveSessionInputRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        parkName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        durationMinutes:
+          enum:
+          - 30
+          - 60
+          - 120
+          type: integer
+          x-spec-enum-id: e3bb7c1ca0c0455c
+        dogIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          minItems: 1
+      required:
+      - durationMinutes
+      - lat
+      - lng
+      - parkName
+    LiveSessionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LiveSession'
+      required:
+      - results
     Match:
       type: object
       properties:
@@ -1281,14 +2592,6 @@ components:
       - lastMessage
       - members
       - unreadCount
-    MatchClosed:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-      required:
-      - id
     MatchMember:
       type: object
       properties:
@@ -1314,6 +2617,14 @@ components:
       - isDeleted
       - name
       - photoUrl
+    MatchReference:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     MatchSummary:
       type: object
       properties:
@@ -1326,6 +2637,127 @@ components:
       required:
       - unreadCount
       - unseenMatches
+    Meetup:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        matchId:
+          type: string
+          format: uuid
+          nullable: true
+        proposerId:
+          type: string
+          format: uuid
+        parkName:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        note:
+          type: string
+          nullable: true
+        status:
+          enum:
+          - proposed
+          - accepted
+          - declined
+          - cancelled
+          - done
+          type: string
+          x-spec-enum-id: 9ff656c2f6f31a62
+        checkInOpensAt:
+          type: string
+          format: date-time
+        startsAt:
+          type: string
+          format: date-time
+        endsAt:
+          type: string
+          format: date-time
+        safetyAccessEndsAt:
+          type: string
+          format: date-time
+        attendees:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnerSummary'
+        checkIns:
+          type: array
+          items:
+            $ref: '#/components/schemas/CheckIn'
+        ownResponse:
+          enum:
+          - pending
+          - accepted
+          - declined
+          - null
+          type: string
+          x-spec-enum-id: 7badce2c15c09080
+          nullable: true
+        ownSafety:
+          allOf:
+          - $ref: '#/components/schemas/OwnSafety'
+          nullable: true
+        watchedAttendees:
+          type: array
+          items:
+            $ref: '#/components/schemas/AttendeeSafety'
+      required:
+      - attendees
+      - checkInOpensAt
+      - checkIns
+      - endsAt
+      - id
+      - lat
+      - lng
+      - matchId
+      - note
+      - ownResponse
+      - ownSafety
+      - parkName
+      - proposerId
+      - safetyAccessEndsAt
+      - startsAt
+      - status
+      - watchedAttendees
+    MeetupInputRequest:
+      type: object
+      properties:
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        parkName:
+          type: string
+          minLength: 1
+          maxLength: 120
+        matchId:
+          type: string
+          format: uuid
+        startsAt:
+          type: string
+          format: date-time
+        note:
+          type: string
+          nullable: true
+          maxLength: 300
+      required:
+      - lat
+      - lng
+      - matchId
+      - parkName
+      - startsAt
     Message:
       type: object
       properties:
@@ -1458,9 +2890,47 @@ components:
       required:
       - unreadAlerts
       - unreadCount
+    OwnSafety:
+      type: object
+      properties:
+        owner:
+          $ref: '#/components/schemas/OwnerSummary'
+        state:
+          enum:
+          - not_checked_in
+          - arrived
+          - check_in_missed
+          - departure_missed
+          - help_requested
+          - safe
+          type: string
+          x-spec-enum-id: b934f0ff4d93a115
+        updatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        hasOpenAlert:
+          type: boolean
+        checkInDueAt:
+          type: string
+          format: date-time
+          nullable: true
+        departureDueAt:
+          type: string
+          format: date-time
+          nullable: true
+        isShared:
+          type: boolean
+      required:
+      - checkInDueAt
+      - departureDueAt
+      - hasOpenAlert
+      - isShared
+      - owner
+      - state
+      - updatedAt
     OwnerSummary:
       type: object
-      description: A user as other users see them.
       properties:
         id:
           type: string
@@ -1481,6 +2951,28 @@ components:
       - id
       - name
       - photoUrl
+    PaginatedBlockList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+        next:
+          type: string
+          nullable: true
+    PaginatedEmailContactList:
+      type: object
+      required:
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmailContact'
     PaginatedMatchList:
       type: object
       required:
@@ -1491,6 +2983,19 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Match'
+        next:
+          type: string
+          nullable: true
+    PaginatedMeetupList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Meetup'
         next:
           type: string
           nullable: true
@@ -1520,6 +3025,86 @@ components:
         next:
           type: string
           nullable: true
+    PaginatedOwnerSummaryList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnerSummary'
+        next:
+          type: string
+          nullable: true
+    PaginatedPastMatchList:
+      type: object
+      required:
+      - results
+      - next
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PastMatch'
+        next:
+          type: string
+          nullable: true
+    Park:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+        isFenced:
+          type: boolean
+          nullable: true
+        distanceKm:
+          type: integer
+      required:
+      - distanceKm
+      - id
+      - isFenced
+      - lat
+      - lng
+      - name
+    ParkList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Park'
+      required:
+      - results
+    PastMatch:
+      type: object
+      properties:
+        matchId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        matchedAt:
+          type: string
+          format: date-time
+      required:
+      - matchId
+      - matchedAt
+      - name
+      - userId
     PatchedDogInputRequest:
       type: object
       properties:
@@ -1602,6 +3187,21 @@ components:
         timeZone:
           type: string
           minLength: 1
+    PatchedReportDetailsRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - harassment
+          - fake
+          - unsafe
+          - other
+          type: string
+          x-spec-enum-id: 1a50bd7ef051f0da
+        detail:
+          type: string
+          nullable: true
+          maxLength: 1000
     Photo:
       type: object
       properties:
@@ -1619,7 +3219,6 @@ components:
       - file
     Profile:
       type: object
-      description: A user as other users see them.
       properties:
         id:
           type: string
@@ -1721,6 +3320,59 @@ components:
       required:
       - platform
       - token
+    Question:
+      type: object
+      properties:
+        text:
+          type: string
+        options:
+          type: array
+          items:
+            type: string
+      required:
+      - options
+      - text
+    Quiz:
+      type: object
+      properties:
+        questions:
+          type: array
+          items:
+            $ref: '#/components/schemas/Question'
+      required:
+      - questions
+    QuizAnswersRequest:
+      type: object
+      properties:
+        optionIndexes:
+          type: array
+          items:
+            type: integer
+            maximum: 3
+            minimum: 0
+          maxItems: 10
+          minItems: 10
+      required:
+      - optionIndexes
+    QuizResult:
+      type: object
+      properties:
+        personalityType:
+          enum:
+          - explorer
+          - cuddler
+          - athlete
+          - guardian
+          - clown
+          type: string
+          x-spec-enum-id: 39a6eb80aaf19157
+        quizVector:
+          type: array
+          items:
+            type: integer
+      required:
+      - personalityType
+      - quizVector
     RefreshTokenRequest:
       type: object
       properties:
@@ -1729,22 +3381,105 @@ components:
           minLength: 1
       required:
       - refreshToken
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        reportedId:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - harassment
+          - fake
+          - unsafe
+          - other
+          type: string
+          x-spec-enum-id: 1a50bd7ef051f0da
+        detail:
+          type: string
+          nullable: true
+        state:
+          enum:
+          - open
+          - reviewed
+          - actioned
+          type: string
+          x-spec-enum-id: d8b82114740f023c
+      required:
+      - detail
+      - id
+      - reason
+      - reportedId
+      - state
+    ReportInputRequest:
+      type: object
+      properties:
+        reason:
+          enum:
+          - harassment
+          - fake
+          - unsafe
+          - other
+          type: string
+          x-spec-enum-id: 1a50bd7ef051f0da
+        detail:
+          type: string
+          nullable: true
+          maxLength: 1000
+        reportedId:
+          type: string
+          format: uuid
+      required:
+      - reportedId
+    SafetyContactInputRequest:
+      type: object
+      properties:
+        contactId:
+          type: string
+          format: uuid
+      required:
+      - contactId
     ServerEvents:
       type: object
       properties:
         chat:message:
           $ref: '#/components/schemas/Message'
+        group:state:
+          $ref: '#/components/schemas/GroupSession'
+        live:end:
+          $ref: '#/components/schemas/LiveEnd'
+        live:start:
+          $ref: '#/components/schemas/LiveSession'
+        match:changed:
+          $ref: '#/components/schemas/MatchReference'
         match:closed:
-          $ref: '#/components/schemas/MatchClosed'
+          $ref: '#/components/schemas/MatchReference'
         match:new:
           $ref: '#/components/schemas/Match'
+        meetup:update:
+          $ref: '#/components/schemas/Meetup'
         push:message:
           $ref: '#/components/schemas/PushPayload'
       required:
       - chat:message
+      - group:state
+      - live:end
+      - live:start
+      - match:changed
       - match:closed
       - match:new
+      - meetup:update
       - push:message
+    ShareLink:
+      type: object
+      properties:
+        url:
+          type: string
+      required:
+      - url
     SwipeRequest:
       type: object
       properties:
@@ -1760,6 +3495,13 @@ components:
           - pass
           type: string
           x-spec-enum-id: 5b7d144b10916e8e
+        sessionId:
+          type: string
+          format: uuid
+          nullable: true
+        selectedDogId:
+          type: string
+          format: uuid
       required:
       - clientId
       - direction
@@ -1771,7 +3513,10 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Match'
+        isGroupLimitReached:
+          type: boolean
       required:
+      - isGroupLimitReached
       - matches
     TokenPair:
       type: object

@@ -8,15 +8,28 @@ from celery import Celery
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 TASK_INTERVALS = {
+    "playbow.meetups.tasks.process_due_deadlines": timedelta(seconds=1),
+    "playbow.core.tasks.record_heartbeat": timedelta(seconds=5),
+    "playbow.notifications.tasks.send_queued_emails": timedelta(seconds=5),
+    "playbow.group_sessions.tasks.end_expired_sessions": timedelta(seconds=15),
+    "playbow.live_sessions.tasks.close_expired_sessions": timedelta(seconds=15),
+    "playbow.meetups.tasks.complete_finished_meetups": timedelta(minutes=1),
+    "playbow.moderation.tasks.purge_expired_evidence": timedelta(hours=1),
     "playbow.accounts.tasks.purge_expired_credentials": timedelta(hours=1),
     "playbow.notifications.tasks.purge_old_notifications": timedelta(hours=1),
     "playbow.photos.tasks.purge_unused_photos": timedelta(hours=1),
 }
+MIN_TASK_LIFETIME = timedelta(minutes=1)
 
 app = Celery("playbow")
 app.config_from_object("django.conf:settings", namespace="CELERY")
 app.autodiscover_tasks()
+# Each run processes all due rows, so the runs that queue up during an outage can expire.
 app.conf.beat_schedule = {
-    task_name: {"task": task_name, "schedule": interval}
+    task_name: {
+        "task": task_name,
+        "schedule": interval,
+        "options": {"expires": max(interval, MIN_TASK_LIFETIME).total_seconds()},
+    }
     for task_name, interval in TASK_INTERVALS.items()
 }

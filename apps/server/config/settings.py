@@ -125,7 +125,14 @@ CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1, "interval_start": 0}
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_QUEUES: dict[str, dict[str, str]] = {
-    name: {"routing_key": name} for name in ("safety", "default", "live")
+    name: {"routing_key": name} for name in ("safety", "default", "email", "live")
+}
+CELERY_TASK_ROUTES = {
+    "playbow.meetups.tasks.process_due_deadlines": "safety",
+    "playbow.core.tasks.record_heartbeat": "safety",
+    "playbow.core.tasks.deliver_email": "email",
+    "playbow.notifications.tasks.send_queued_emails": "email",
+    "playbow.live_sessions.tasks.*": "live",
 }
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
@@ -148,6 +155,7 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Playbow API",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "DISABLE_DOCSTRING_DESCRIPTIONS": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "POSTPROCESSING_HOOKS": [
         "playbow.core.schema.add_event_components",
@@ -167,7 +175,8 @@ RATE_LIMITS: dict[str, str] = {
         "chat_message": "120/minute",
         "group_session_join": "10/10 minutes",
         "meetup_proposal": "30/hour",
-        "email_contact_invitation": "6/day",
+        "invitation_per_user": "6/day",
+        "invitation_per_address": "3/day",
         "report": "30/day",
         "account_export": "5/hour",
     }.items()

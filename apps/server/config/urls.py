@@ -8,8 +8,16 @@ urlpatterns = [
     path("", include("playbow.photos.urls")),
     path("", include("playbow.notifications.urls")),
     path("", include("playbow.profiles.urls")),
+    path("", include("playbow.quiz.urls")),
+    path("", include("playbow.group_sessions.urls")),
+    path("", include("playbow.live_sessions.urls")),
     path("", include("playbow.chat.urls")),
     path("", include("playbow.discovery.urls")),
+    path("", include("playbow.safety_contacts.urls")),
+    path("", include("playbow.meetups.urls")),
+    path("", include("playbow.moderation.urls")),
+    path("", include("playbow.account_data.urls")),
+    path("", include("playbow.legal.urls")),
 ]
 
 handler400 = "playbow.core.error_responses.render_bad_request"

@@ -4,8 +4,9 @@ from playbow.core.events import SocketEvent
 from playbow.matches.models import Match
 
 
-class MatchClosedSerializer(serializers.Serializer[Match]):
+class MatchReferenceSerializer(serializers.Serializer[Match]):
     id = serializers.UUIDField()
 
 
-MATCH_CLOSED = SocketEvent("match:closed", MatchClosedSerializer)
+MATCH_CLOSED = SocketEvent("match:closed", MatchReferenceSerializer)
+MATCH_CHANGED = SocketEvent("match:changed", MatchReferenceSerializer)

@@ -1,0 +1,57 @@
+from django.db import transaction
+from django.db.models import Q
+
+from playbow.accounts.device_sessions import hash_auth_sub
+from playbow.accounts.locks import lock_users
+from playbow.accounts.models import DeletedIdentity, SignInCode, User
+from playbow.accounts.tasks import revoke_apple_token
+from playbow.blocks.models import Block
+from playbow.core.transactions import call_on_commit
+from playbow.matches.events import MATCH_CHANGED
+from playbow.matches.selectors import get_active_matches
+from playbow.meetups.models import Meetup
+from playbow.moderation.enforcement import end_user_activity
+from playbow.notifications.models import Notification, NotificationSettings, QueuedEmail
+from playbow.photos.services import delete_photos
+from playbow.profiles.models import Filter, Location
+
+
+@transaction.atomic
+def delete_account(user: User) -> None:
+    """Erase the user's personal data. An empty user row stays as the sender of their messages."""
+    lock_users([user.id])
+    user.refresh_from_db()
+    if user.is_deleted:
+        return
+    end_user_activity(user)
+    for match in get_active_matches(user):
+        MATCH_CHANGED.emit(match, user_ids=match.member_ids)
+    delete_personal_rows(user)
+    delete_photos(keys=user.photos.values_list("key", flat=True))
+    if user.apple_refresh_token:
+        call_on_commit(revoke_apple_token.delay, user.apple_refresh_token)
+    DeletedIdentity.objects.create(
+        user=user,
+        auth_sub_hash=hash_auth_sub(user.auth_sub),
+        is_banned=user.status == User.Status.BANNED,
+    )
+    # Saving a new instance resets every column, including any that is added later.
+    empty_user = User(id=user.id, auth_sub=f"deleted:{user.id}", status=User.Status.DELETED)
+    empty_user.save(force_update=True)
+
+
+def delete_personal_rows(user: User) -> None:
+    user.swipes.all().delete()
+    user.live_sessions.all().delete()
+    user.dogs.all().delete()
+    user.check_ins.all().delete()
+    user.email_contacts.all().delete()
+    user.push_tokens.all().delete()
+    Location.objects.filter(user=user).delete()
+    Filter.objects.filter(user=user).delete()
+    Block.objects.filter(Q(blocker=user) | Q(blocked=user)).delete()
+    SignInCode.objects.filter(email=user.email).delete()
+    NotificationSettings.objects.filter(user=user).delete()
+    Notification.objects.filter(Q(recipient=user) | Q(actor=user)).delete()
+    QueuedEmail.objects.filter(Q(actor=user) | Q(content__to=user.email)).delete()
+    Meetup.objects.filter(proposer=user).update(note=None)

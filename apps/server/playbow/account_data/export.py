@@ -1,0 +1,48 @@
+from typing import Any
+
+from django.db.models import Q, QuerySet
+
+from playbow.accounts.models import User
+from playbow.blocks.models import Block
+from playbow.chat.models import Message
+from playbow.group_sessions.models import GroupSession
+from playbow.matches.models import Match
+from playbow.meetups.models import Meetup
+from playbow.notifications.selectors import get_notification_settings, get_notifications
+from playbow.notifications.serializers import NotificationSettingsSerializer
+from playbow.profiles.models import Location
+from playbow.profiles.selectors import get_filter
+from playbow.profiles.serializers import FilterSerializer, ProfileSerializer
+from playbow.safety_contacts.selectors import get_safety_contacts
+
+
+def export_account(user: User) -> dict[str, Any]:
+    """Return the data that `user` provided or produced. Other users' messages are not included."""
+    rows_by_section: dict[str, QuerySet[Any, Any]] = {
+        "swipes": user.swipes.values("dog_id", "direction", "created_at"),
+        "matches": Match.objects.filter(members__user=user).values("id", "kind", "created_at"),
+        "messages": Message.objects.filter(sender=user).values("match_id", "body", "sent_at"),
+        "group_sessions": GroupSession.objects.filter(Q(host=user) | Q(guest=user)).values(
+            "id", "created_at"
+        ),
+        "proposed_meetups": Meetup.objects.filter(proposer=user).values(
+            "id", "park_name", "lat", "lng", "starts_at", "note", "status"
+        ),
+        "meetup_responses": user.participations.values("meetup_id", "response", "safety_state"),
+        "check_ins": user.check_ins.values("meetup_id", "kind", "at"),
+        "live_sessions": user.live_sessions.values("park_name", "lat", "lng", "started_at"),
+        "safety_contacts": get_safety_contacts(user).values("id", "name"),
+        "email_contacts": user.email_contacts.values("name", "email", "is_confirmed"),
+        "blocks": Block.objects.filter(blocker=user).values("blocked_id", "created_at"),
+        "reports": user.submitted_reports.values("reported_id", "reason", "detail", "created_at"),
+        "notifications": get_notifications(user).values("title", "body", "created_at"),
+    }
+    return {
+        "profile": ProfileSerializer(user).data,
+        "location": Location.objects.filter(user=user).values("lat", "lng", "updated_at").first(),
+        "filter": FilterSerializer(get_filter(user)).data,
+        "notification_settings": NotificationSettingsSerializer(
+            get_notification_settings(user)
+        ).data,
+        **{section: list(rows) for section, rows in rows_by_section.items()},
+    }

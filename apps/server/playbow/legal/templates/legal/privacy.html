@@ -1,0 +1,30 @@
+{% extends "legal/base.html" %}
+{% block title %}Privacy{% endblock %}
+{% block text %}
+<h1>Privacy policy</h1>
+<p>{{ operator_name }} is responsible for your data. We use it only to run Playbow and keep it safe. There are no ads and no tracking, and we sell nothing about you.</p>
+<section class="card">
+  <h2>What we store</h2>
+  <ul>
+    <li>Your email address, and your Apple identifier if you sign in with Apple.</li>
+    <li>Your profile, your dogs, their quiz results, your filters and your time zone. Photos are stored without their camera and GPS data.</li>
+    <li>Your latest approximate location. Your phone rounds it to about 500 m before sending it, and only while you use the app. We keep no history of it.</li>
+    <li>Your swipes, matches, group sessions, messages, meetups, check-ins, safety contacts, blocks and reports, and which phones are signed in.</li>
+    <li>Live sessions, until about an hour after they end, and notifications, for {{ notification_days }} days.</li>
+  </ul>
+  <h2>Who sees it</h2>
+  <ul>
+    <li>Other owners see your name, photo, account type, dogs and distance in whole kilometres, and can filter by gender. They never see your email address or your position.</li>
+    <li>When you go live, nearby owners see the park or pin that you chose.</li>
+    <li>Your safety contacts, and anyone with a meetup link from you, see that meetup's place and time, who is going, and your check-ins. The contacts of the people you meet see your name and photo in the same way.</li>
+    <li>Moderators see reports. A report includes the reported profile and the last {{ snapshot_message_count }} shared messages. They can't see other chats or anyone's location.</li>
+    <li>Our hosting and email providers handle data for us. Maps are drawn by Apple or Google, who learn which area you view.</li>
+  </ul>
+  <h2>If you are an email contact</h2>
+  <p>We store your name and address until you opt out or the owner removes you. After you opt out, we keep only a keyed hash of the address, so that nobody can invite it again.</p>
+  <h2>Your choices</h2>
+  <p>In Settings you can export your data and delete your account. For any other request about your data, write to us. You can also complain to your data protection authority.</p>
+  <h2>What remains after deletion</h2>
+  {% include "legal/retained_data.html" %}
+</section>
+{% endblock %}

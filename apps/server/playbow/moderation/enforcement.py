@@ -1,0 +1,73 @@
+"""The actions that a moderator takes against an account."""
+
+from django.db import transaction
+from django.db.models import Q
+
+from playbow.accounts.device_sessions import revoke_all_sessions
+from playbow.accounts.locks import lock_users
+from playbow.accounts.models import DeletedIdentity, User
+from playbow.group_sessions.selectors import get_open_sessions
+from playbow.group_sessions.services import end_sessions
+from playbow.live_sessions.selectors import get_running_sessions
+from playbow.live_sessions.services import end_live_session
+from playbow.matches.events import MATCH_CLOSED
+from playbow.matches.selectors import get_active_matches
+from playbow.meetups.models import DepartureTimer, Meetup, Participant
+from playbow.meetups.services import cancel_open_meetups
+from playbow.photos.services import delete_photos
+from playbow.safety_contacts.models import SafetyContact
+from playbow.safety_contacts.services import end_ineligible_links
+
+
+@transaction.atomic
+def ban_user(user: User) -> None:
+    """Ban `user`. For a deleted user, ban their identity and its newer account."""
+    lock_users([user.id])
+    user.refresh_from_db()
+    if user.is_deleted:
+        for successor in set_identity_ban(user, is_banned=True):
+            ban_user(successor)
+        return
+    matches = list(get_active_matches(user))
+    user.status = User.Status.BANNED
+    user.save(update_fields=["status"])
+    end_user_activity(user)
+    for match in matches:
+        MATCH_CLOSED.emit(match, user_ids=match.member_ids)
+        end_ineligible_links(match.member_ids)
+
+
+@transaction.atomic
+def unban_user(user: User) -> None:
+    User.objects.filter(id=user.id, status=User.Status.BANNED).update(status=User.Status.ACTIVE)
+    for successor in set_identity_ban(user, is_banned=False):
+        unban_user(successor)
+
+
+def set_identity_ban(user: User, *, is_banned: bool) -> list[User]:
+    """Update the DeletedIdentity of `user`, if one exists, and return its successor accounts."""
+    identities = DeletedIdentity.objects.filter(user=user)
+    identities.update(is_banned=is_banned)
+    return [identity.successor for identity in identities if identity.successor]
+
+
+def end_user_activity(user: User) -> None:
+    """Stop everything that is running for a user who is being banned or deleted."""
+    revoke_all_sessions(user=user)
+    end_sessions(get_open_sessions(user.id))
+    for live_session in get_running_sessions().filter(user=user):
+        end_live_session(live_session)
+    SafetyContact.objects.filter(Q(user=user) | Q(contact=user)).delete()
+    participations = user.participations.exclude(response=Participant.Response.DECLINED)
+    cancel_open_meetups(Meetup.objects.filter(participants__in=participations), cancelled_by=user)
+    # The user can no longer answer a prompt, so an alert would be false.
+    participations.update(prompt_due_at=None, alert_due_at=None, share_token=None)
+    DepartureTimer.objects.filter(attendee__user=user).delete()
+
+
+@transaction.atomic
+def remove_photo(*, owner: User, photo_key: str) -> None:
+    lock_users([owner.id])
+    User.objects.filter(id=owner.id, photo_key=photo_key).update(photo_key="")
+    owner.dogs.filter(photo_key=photo_key).update(photo_key="")
+    delete_photos(keys=[photo_key])

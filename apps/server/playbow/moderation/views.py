@@ -1,0 +1,78 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from drf_spectacular.utils import extend_schema
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from playbow.accounts.base_views import UserListView, UserView
+from playbow.blocks.models import Block
+from playbow.core.pagination import CursorPagination
+from playbow.core.serializers import validate_input
+from playbow.matches.models import MatchMember
+from playbow.moderation.blocking import block_user, leave_match, unblock_user
+from playbow.moderation.reports import submit_report, update_report
+from playbow.moderation.selectors import get_blocks, get_past_match_members
+from playbow.moderation.serializers import (
+    BlockInputSerializer,
+    BlockSerializer,
+    PastMatchSerializer,
+    ReportDetailsSerializer,
+    ReportInputSerializer,
+    ReportSerializer,
+)
+
+
+class BlockListView(UserListView):
+    serializer_class = BlockSerializer
+    pagination_class = CursorPagination
+
+    def get_queryset(self) -> QuerySet[Block]:
+        return get_blocks(self.user)
+
+    @extend_schema(request=BlockInputSerializer, responses={201: BlockSerializer})
+    def post(self, request: Request) -> Response:
+        block = block_user(blocker=self.user, **validate_input(BlockInputSerializer, request.data))
+        return Response(BlockSerializer(block).data, status=201)
+
+
+class BlockDetailView(UserView):
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, id: UUID) -> Response:
+        unblock_user(blocker=self.user, blocked_id=id)
+        return Response(status=204)
+
+
+class MatchLeaveView(UserView):
+    @extend_schema(request=None, responses={204: None})
+    def post(self, request: Request, id: UUID) -> Response:
+        leave_match(user=self.user, match_id=id)
+        return Response(status=204)
+
+
+class PastMatchPagination(CursorPagination):
+    ordering = "-id"
+
+
+class PastMatchListView(UserListView):
+    serializer_class = PastMatchSerializer
+    pagination_class = PastMatchPagination
+
+    def get_queryset(self) -> QuerySet[MatchMember]:
+        return get_past_match_members(self.user)
+
+
+class ReportCreateView(UserView):
+    @extend_schema(request=ReportInputSerializer, responses={201: ReportSerializer})
+    def post(self, request: Request) -> Response:
+        values = validate_input(ReportInputSerializer, request.data)
+        report = submit_report(reporter=self.user, **values)
+        return Response(ReportSerializer(report).data, status=201)
+
+
+class ReportDetailView(UserView):
+    @extend_schema(request=ReportDetailsSerializer, responses=ReportSerializer)
+    def patch(self, request: Request, id: UUID) -> Response:
+        values = validate_input(ReportDetailsSerializer, request.data)
+        report = update_report(reporter=self.user, report_id=id, **values)
+        return Response(ReportSerializer(report).data)
