@@ -1,0 +1,45 @@
+from pathlib import Path
+
+from django.core.management.base import BaseCommand, CommandError, CommandParser
+from django.db import transaction
+
+from dev.seeding.activity import create_activity, start_live_sessions
+from dev.seeding.logins import MODERATOR_LOGIN, create_moderator
+from dev.seeding.owners import create_owners
+from playbow.accounts.models import User
+from playbow.core.geography import Coordinates
+
+SEATTLE = Coordinates(lat=47.62, lng=-122.33)
+
+
+class Command(BaseCommand):
+    help = "Creates sample owners and the test logins once, and restarts the sample live sessions."
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--lat", type=float, default=SEATTLE.lat)
+        parser.add_argument("--lng", type=float, default=SEATTLE.lng)
+        parser.add_argument("--photo-directory", type=Path, help="JPEG files to use as dog photos")
+
+    def handle(
+        self, *args: object, lat: float, lng: float, photo_directory: Path | None, **options: object
+    ) -> None:
+        center = Coordinates(lat, lng)
+        if not User.objects.filter(auth_sub=MODERATOR_LOGIN).exists():
+            self.stdout.write("Creating sample owners and dogs...")
+            create_sample_data(center, find_photos(photo_directory) if photo_directory else [])
+        elif center != SEATTLE or photo_directory:
+            raise CommandError("This database is already seeded. Set DATABASE_URL to a new one.")
+        start_live_sessions()
+
+
+@transaction.atomic
+def create_sample_data(center: Coordinates, photo_paths: list[Path]) -> None:
+    create_moderator()
+    create_activity(create_owners(center, photo_paths))
+
+
+def find_photos(directory: Path) -> list[Path]:
+    paths = sorted(path for path in directory.glob("*") if path.suffix.lower() in (".jpg", ".jpeg"))
+    if not paths:
+        raise CommandError(f"--photo-directory {directory.resolve()} contains no JPEG file.")
+    return paths

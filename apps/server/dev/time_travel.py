@@ -1,0 +1,39 @@
+"""Lets a test advance time for one user, by moving that user's timed rows into the past.
+
+The clock is untouched, so tests can do this in parallel against one server and worker.
+"""
+
+from datetime import timedelta
+
+from django.db import transaction
+from django.db.models import F, Model, QuerySet
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from playbow.accounts.base_views import UserView
+from playbow.group_sessions.selectors import get_open_sessions
+from playbow.meetups.events import emit_status_update
+from playbow.meetups.models import DepartureTimer, Meetup, Participant
+
+
+class TimeTravelView(UserView):
+    schema = None
+
+    @transaction.atomic
+    def post(self, request: Request) -> Response:
+        offset = timedelta(minutes=request.data["minutes"])
+        meetups = Meetup.objects.filter(participants__user=self.user)
+        participants = Participant.objects.filter(meetup__in=meetups)
+        timers = DepartureTimer.objects.filter(attendee__in=participants)
+        shift_columns(meetups, ["starts_at"], offset)
+        shift_columns(participants, ["prompt_due_at", "alert_due_at", "help_emailed_at"], offset)
+        shift_columns(timers, ["due_at", "prompt_due_at", "alert_due_at"], offset)
+        shift_columns(self.user.live_sessions.all(), ["started_at", "ends_at"], offset)
+        shift_columns(get_open_sessions(self.user.id), ["expires_at"], offset)
+        for meetup in meetups:
+            emit_status_update(meetup.id)
+        return Response(status=204)
+
+
+def shift_columns(rows: QuerySet[Model], column_names: list[str], offset: timedelta) -> None:
+    rows.update(**{name: F(name) - offset for name in column_names})
