@@ -13,7 +13,7 @@ import { MOBILE_DIRECTORY, SERVER_DIRECTORY } from './paths';
 type Schemas = Record<string, { properties?: Record<string, Record<string, unknown>> }>;
 
 const HEADER = '// Generated from apps/server/openapi.yaml by `npm run generate:api`.\n\n';
-const LIMIT_KEYWORDS = ['maxLength', 'minimum', 'maximum'];
+const LIMIT_KEYWORDS = ['maxItems', 'maxLength', 'minimum', 'maximum'];
 
 const { values: options } = parseArgs({ options: { check: { type: 'boolean' } } });
 

@@ -2,7 +2,7 @@ import type { Fetch } from '@/lib/adapters';
 import type { TokenPair } from '@/types/api';
 
 import { createApiClient, readData } from './client';
-import { ApiError, hasCode, hasStatus } from './errors';
+import { ApiError, hasStatus } from './errors';
 
 interface AuthenticatorOptions {
   apiUrl: string;

@@ -1,0 +1,28 @@
+/** Validators for react-hook-form. Each returns true or the message to show beside the field. */
+import { i18n } from '@/lib/i18n';
+import { API_LIMITS } from '@/types/api-limits';
+
+export type TextValidator = (text: string) => true | string;
+
+/** Counts as the server does: in code points, after trimming. */
+export function countCharacters(text: string): number {
+  return [...text.trim()].length;
+}
+
+export function createOptionalTextValidator({ maxLength }: { maxLength: number }): TextValidator {
+  return (text) => countCharacters(text) <= maxLength || i18n.t('forms.tooLong', { maxLength });
+}
+
+export function createRequiredTextValidator(limit: { maxLength: number }): TextValidator {
+  const validateLength = createOptionalTextValidator(limit);
+  return (text) => (text.trim() ? validateLength(text) : i18n.t('forms.required'));
+}
+
+export function validateBirthYear(text: string): true | string {
+  if (!text.trim()) return true;
+  const year = Number(text);
+  const { minimum } = API_LIMITS['DogInputRequest.birthYear'];
+  const maximum = new Date().getFullYear();
+  const isValid = Number.isInteger(year) && year >= minimum && year <= maximum;
+  return isValid || i18n.t('forms.yearRange', { minimum, maximum });
+}

@@ -1,0 +1,29 @@
+import { i18n } from '@/lib/i18n';
+import type { Match, MatchMember } from '@/types/api';
+
+export function getOtherMembers(match: Match, userId: string): MatchMember[] {
+  return match.members.filter((member) => member.id !== userId);
+}
+
+export function formatNames(items: { name: string }[]): string {
+  return items.map((item) => item.name).join(i18n.t('common.nameSeparator'));
+}
+
+/** A member whose dog has been removed is shown by their own name. */
+export function formatDogNames(members: MatchMember[]): string {
+  return formatNames(members.map((member) => member.dog ?? member));
+}
+
+export function getPhotoUrl(member: MatchMember): string {
+  return (member.dog ?? member).photoUrl;
+}
+
+/** Returns one sentence that tells `userId` how the match came about. */
+export function describeMatch(match: Match, userId: string): string {
+  const otherMembers = getOtherMembers(match, userId);
+  const names = formatNames(otherMembers.filter((member) => member.hasBooped));
+  if (match.kind === 'pair') return i18n.t('matches.origin.pair', { names });
+  const boopedMembers = otherMembers.filter((member) => !member.hasBooped);
+  if (boopedMembers.length === 0) return i18n.t('matches.origin.boopedByGroup', { names });
+  return i18n.t('matches.origin.group', { names, dog: formatDogNames(boopedMembers) });
+}

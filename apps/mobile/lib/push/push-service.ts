@@ -1,0 +1,27 @@
+import type { Adapters, KeyValueStorage, Unsubscribe } from '@/lib/adapters';
+import type { ServerConnection } from '@/lib/server-connection';
+import type { PushPayload } from '@/types/api';
+
+const TOKEN_STORAGE_KEY = 'pushToken';
+
+/** The app's side of the server's PushSender. */
+export interface PushService {
+  register: () => Promise<void>;
+  onReceive: (listener: (payload: PushPayload) => void) => Unsubscribe;
+}
+
+/** Receives pushes over Socket.IO. See docs/adr/0002-push-transport.md. */
+export function createSocketPushService(
+  { api, realtime }: ServerConnection,
+  storage: KeyValueStorage,
+  { platform, generateUuid }: Adapters,
+): PushService {
+  return {
+    async register() {
+      const token = (await storage.getItem(TOKEN_STORAGE_KEY)) ?? generateUuid();
+      await storage.setItem(TOKEN_STORAGE_KEY, token);
+      await api.POST('/push-tokens', { body: { token, platform } });
+    },
+    onReceive: (listener) => realtime.onEvent('push:message', listener),
+  };
+}

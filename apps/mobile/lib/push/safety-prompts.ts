@@ -1,0 +1,91 @@
+/**
+ * The check-in and home-safe prompts. The phone schedules them, so that they fire offline and with
+ * the app closed. The server pushes them too, and whichever comes first is the only one shown.
+ */
+import type { KeyValueStorage, LocalNotifications } from '@/lib/adapters';
+import { i18n } from '@/lib/i18n';
+import { readJson, writeJson } from '@/lib/storage/json-storage';
+import type { Meetup, PushPayload } from '@/types/api';
+
+const STORAGE_KEY = 'scheduledPrompts.v1';
+
+interface Prompt {
+  payload: PushPayload;
+  dueAt: string;
+}
+
+export interface SafetyPrompts {
+  /** Makes the scheduled notifications equal to the pending prompts of `meetups`. */
+  reconcile: (meetups: Meetup[]) => Promise<void>;
+  /** Displays a prompt that the server pushed, unless the scheduled one has already fired. */
+  displayOnce: (payload: PushPayload) => Promise<void>;
+}
+
+export function createSafetyPrompts(
+  notifications: LocalNotifications,
+  storage: KeyValueStorage,
+): SafetyPrompts {
+  let lastOperation = Promise.resolve();
+
+  /** Both operations read and then change the schedule, so they must not interleave. */
+  function runInOrder(operation: () => Promise<void>): Promise<void> {
+    lastOperation = lastOperation.then(operation, operation);
+    return lastOperation;
+  }
+
+  async function readDueTimes(): Promise<Record<string, string>> {
+    return (await readJson<Record<string, string>>(storage, STORAGE_KEY)) ?? {};
+  }
+
+  async function reconcile(meetups: Meetup[]): Promise<void> {
+    const isPermitted = (await notifications.getPermission()) === 'granted';
+    const prompts = isPermitted ? meetups.flatMap(getPendingPrompts) : [];
+    const previousDueTimes = await readDueTimes();
+    const dueTimes: Record<string, string> = {};
+    for (const { payload, dueAt } of prompts) {
+      if (previousDueTimes[payload.id] !== dueAt) {
+        if (Date.parse(dueAt) <= Date.now()) continue;
+        await notifications.schedule(payload, new Date(dueAt));
+      }
+      dueTimes[payload.id] = dueAt;
+    }
+    const obsoleteIds = Object.keys(previousDueTimes).filter((id) => !(id in dueTimes));
+    await Promise.all(obsoleteIds.map((id) => notifications.cancel(id)));
+    await writeJson(storage, STORAGE_KEY, dueTimes);
+  }
+
+  async function displayOnce(payload: PushPayload): Promise<void> {
+    const id = buildPromptId(payload.kind, payload.targetId);
+    const wasScheduled = id in (await readDueTimes());
+    const hasFired = wasScheduled && !(await notifications.getScheduledIds()).includes(id);
+    if (hasFired) return;
+    await notifications.cancel(id);
+    await notifications.display({ ...payload, id });
+  }
+
+  return {
+    reconcile: (meetups) => runInOrder(() => reconcile(meetups)),
+    displayOnce: (payload) => runInOrder(() => displayOnce(payload)),
+  };
+}
+
+function getPendingPrompts(meetup: Meetup): Prompt[] {
+  const candidates = [
+    { kind: 'check_in_prompt', dueAt: meetup.ownSafety?.checkInDueAt },
+    { kind: 'departure_prompt', dueAt: meetup.ownSafety?.departureDueAt },
+  ] as const;
+  return candidates.flatMap(({ kind, dueAt }) => {
+    const payload = {
+      id: buildPromptId(kind, meetup.id),
+      kind,
+      targetId: meetup.id,
+      title: i18n.t(`prompts.${kind}`),
+      body: i18n.t('prompts.body', { park: meetup.parkName }),
+    };
+    return dueAt ? [{ payload, dueAt }] : [];
+  });
+}
+
+function buildPromptId(kind: PushPayload['kind'], meetupId: string): string {
+  return `${kind}:${meetupId}`;
+}

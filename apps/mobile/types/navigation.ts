@@ -1,0 +1,53 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { Match, OwnerReference, Venue } from './api';
+
+export type TabParams = {
+  Swipe: undefined;
+  Live: undefined;
+  Matches: undefined;
+  Profile: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  VerifyCode: { email: string };
+
+  OwnerStep: undefined;
+  DogStep: undefined;
+  LocationStep: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  AddEmailContact: undefined;
+  AddSafetyContact: undefined;
+  BlockedOwners: undefined;
+  Chat: { matchId: string };
+  ChatMenu: { match: Match };
+  DogEditor: { dogId?: string };
+  DogProfile: { dogId: string };
+  DogSelection: undefined;
+  Filters: undefined;
+  GoLive: { venue?: Venue };
+  GroupSession: { code?: string };
+  Meetup: { meetupId: string };
+  NewMatch: { match: Match };
+  Notifications: undefined;
+  OwnerEditor: undefined;
+  OwnerMenu: OwnerReference;
+  PastMatches: undefined;
+  ProposeMeetup: { matchId: string; venue?: Venue };
+  Quiz: { dogId: string };
+  ReportDetails: { reportId: string; name: string };
+  SafetyContacts: undefined;
+  SafetyTips: undefined;
+  Settings: undefined;
+  /** The choice is returned as the `venue` parameter of the `returnTo` route. */
+  VenuePicker: { returnTo: 'GoLive' | 'ProposeMeetup' };
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackParams>;
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
