@@ -1,0 +1,21 @@
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { TextInput } from 'react-native';
+
+import { usePalette } from '@/hooks/app/use-palette';
+import { textStyles } from '@/theme/tokens';
+
+export function AppTextInput({
+  style,
+  ...props
+}: ComponentPropsWithRef<typeof TextInput>): ReactNode {
+  const palette = usePalette();
+
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={palette.textSecondary}
+      style={[{ color: palette.textPrimary, fontSize: textStyles.body.fontSize }, style]}
+      {...props}
+    />
+  );
+}

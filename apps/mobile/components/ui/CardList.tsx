@@ -1,0 +1,100 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { loadNextPage, type PagedQuery } from '@/hooks/app/use-paged-query';
+import { useRefresh } from '@/hooks/app/use-refresh';
+import { cornerRadius, space } from '@/theme/tokens';
+
+import { NextPageStatus } from './NextPageStatus';
+import { QueryBoundary } from './QueryBoundary';
+import { Separator } from './Separator';
+import { Surface } from './Surface';
+
+interface ListContentProps<Item> {
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactNode;
+  header?: ReactElement;
+  emptyState: ReactElement;
+}
+
+interface CardListProps<Item> extends ListContentProps<Item> {
+  items: Item[];
+  onRefresh: () => Promise<unknown>;
+  onEndReached?: () => void;
+  footer?: ReactElement;
+}
+
+/** A virtualised list that looks like one Section. */
+export function CardList<Item>({
+  items,
+  getKey,
+  renderRow,
+  header,
+  footer,
+  emptyState,
+  onRefresh,
+  onEndReached,
+}: CardListProps<Item>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const refreshProps = useRefresh(onRefresh);
+
+  return (
+    <FlatList
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <Surface
+          color="cardBackground"
+          style={[index === 0 && styles.firstRow, index === items.length - 1 && styles.lastRow]}
+        >
+          {index > 0 && <Separator />}
+          {renderRow(item)}
+        </Surface>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.m }]}
+      {...refreshProps}
+    />
+  );
+}
+
+interface PagedCardListProps<Item> extends ListContentProps<Item> {
+  query: PagedQuery<Item>;
+  /** Replaces `query.refetch` if the header shows other queries too. */
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function PagedCardList<Item>({
+  query,
+  onRefresh,
+  ...props
+}: PagedCardListProps<Item>): ReactNode {
+  return (
+    <QueryBoundary query={query}>
+      {(items) => (
+        <CardList
+          items={items}
+          onRefresh={onRefresh ?? query.refetch}
+          onEndReached={() => loadNextPage(query)}
+          footer={<NextPageStatus query={query} />}
+          {...props}
+        />
+      )}
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.m, paddingTop: space.xs },
+  header: { gap: space.l, marginBottom: space.xs },
+  firstRow: { borderTopLeftRadius: cornerRadius.card, borderTopRightRadius: cornerRadius.card },
+  lastRow: {
+    borderBottomLeftRadius: cornerRadius.card,
+    borderBottomRightRadius: cornerRadius.card,
+  },
+});

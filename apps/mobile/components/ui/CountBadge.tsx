@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { formatBadgeCount } from '@/lib/i18n/format-count';
+import { cornerRadius } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Surface } from './Surface';
+
+interface CountBadgeProps {
+  count: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Hidden from screen readers: the control that carries it states the count in its label. */
+export function CountBadge({ count, style }: CountBadgeProps): ReactNode {
+  if (count === 0) return null;
+  return (
+    <Surface aria-hidden color="dangerFill" style={[styles.badge, style]}>
+      <AppText variant="smallStrong" color="textOnFill" isCentered allowFontScaling={false}>
+        {formatBadgeCount(count)}
+      </AppText>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 20,
+    paddingHorizontal: 6,
+    paddingVertical: 1,
+    borderRadius: cornerRadius.round,
+  },
+});
