@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubmitButton } from '@/components/forms/SubmitButton';
+import { OnboardingStep } from '@/components/onboarding/OnboardingStep';
+import { AccountSection } from '@/components/profile/AccountSection';
+import { OwnerFields } from '@/components/profile/OwnerFields';
+import { PageHeading } from '@/components/ui/PageHeading';
+import { useSubmitForm } from '@/hooks/forms/use-submit-form';
+import { useProfile, useSaveProfile } from '@/hooks/profile/use-profile';
+import { getOwnerFormValues, type OwnerFormValues } from '@/lib/profile/owner-form';
+import type { ScreenProps } from '@/types/navigation';
+
+export function OwnerStepScreen({ navigation }: ScreenProps<'OwnerStep'>): ReactNode {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const saveProfile = useSaveProfile();
+  const form = useSubmitForm<OwnerFormValues>(getOwnerFormValues(profile), async (values) => {
+    await saveProfile(values);
+    navigation.navigate('DogStep');
+  });
+
+  return (
+    <OnboardingStep
+      stepNumber={1}
+      footer={<SubmitButton form={form} label={t('common.continue')} mentionsFieldErrors />}
+    >
+      <PageHeading title={t('onboarding.ownerTitle')} message={t('onboarding.ownerMessage')} />
+      <OwnerFields control={form.control} />
+      <AccountSection />
+    </OnboardingStep>
+  );
+}
