@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { AvatarStack } from '@/components/ui/Avatar';
+import { useSession } from '@/hooks/app/contexts';
+import {
+  formatDogNames,
+  formatNames,
+  getOtherMembers,
+  getPhotoUrl,
+} from '@/lib/matches/match-members';
+import { space } from '@/theme/tokens';
+import type { Match } from '@/types/api';
+
+/** A native header does not constrain a custom title, so this leaves room for its two buttons. */
+const HEADER_BUTTONS_WIDTH = 150;
+
+export function ChatTitle({ match }: { match: Match }): ReactNode {
+  const { t } = useTranslation();
+  const { width } = useWindowDimensions();
+  const members = getOtherMembers(match, useSession().userId);
+
+  return (
+    <View
+      accessible
+      role="heading"
+      style={[styles.title, { maxWidth: width - HEADER_BUTTONS_WIDTH }]}
+    >
+      <AvatarStack urls={members.map(getPhotoUrl)} diameter={34} />
+      <View style={styles.names}>
+        <AppText variant="secondaryStrong" numberOfLines={1} allowFontScaling={false}>
+          {formatDogNames(members)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1} allowFontScaling={false}>
+          {t('matches.withOwners', { names: formatNames(members) })}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  names: { flexShrink: 1 },
+});

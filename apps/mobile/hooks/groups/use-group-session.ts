@@ -1,0 +1,48 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useSession } from '@/hooks/app/contexts';
+import { readData } from '@/lib/api/client';
+import { invalidateKeys, replaceData } from '@/lib/query/query-client';
+import { queryKeys } from '@/lib/query/query-keys';
+import type { GroupSession } from '@/types/api';
+
+interface GroupSessionActions {
+  createSession: () => Promise<void>;
+  joinSession: (code: string) => Promise<void>;
+  endSession: (id: string) => Promise<void>;
+  /** Removes the banner of a session that has already ended. */
+  dismissSession: () => void;
+}
+
+export function useGroupSessionQuery(): UseQueryResult<GroupSession | null> {
+  const { api } = useSession();
+
+  return useQuery({
+    queryKey: queryKeys.groupSession,
+    queryFn: async () => (await api.GET('/group-sessions/current')).data ?? null,
+  });
+}
+
+export function useGroupSessionActions(): GroupSessionActions {
+  const { api, queryClient, statusStore } = useSession();
+
+  function cacheSession(session: GroupSession | null): void {
+    replaceData(queryClient, queryKeys.groupSession, session);
+    statusStore.setState({ isGroupLimitReached: false });
+    void invalidateKeys(queryClient, queryKeys.contactCandidates);
+  }
+
+  return {
+    async createSession() {
+      cacheSession(await readData(api.POST('/group-sessions')));
+    },
+    async joinSession(code) {
+      cacheSession(await readData(api.POST('/group-sessions/join', { body: { code } })));
+    },
+    async endSession(id) {
+      await api.POST('/group-sessions/{id}/end', { params: { path: { id } } });
+      cacheSession(null);
+    },
+    dismissSession: () => cacheSession(null),
+  };
+}
