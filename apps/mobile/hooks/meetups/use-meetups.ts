@@ -1,0 +1,56 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useSession } from '@/hooks/app/contexts';
+import { usePermission } from '@/hooks/app/use-permission';
+import { useContactPrompt } from '@/hooks/safety/use-contact-prompt';
+import { type ApiClient, readData } from '@/lib/api/client';
+import { cacheMeetup } from '@/lib/query/cache-updates';
+import { invalidateKeys } from '@/lib/query/query-client';
+import { queryKeys } from '@/lib/query/query-keys';
+import type { Meetup, Venue } from '@/types/api';
+
+export interface MeetupProposal {
+  venue: Venue;
+  startsAt: Date;
+  note: string;
+}
+
+/** Loads every page, because each current meetup can have a prompt to schedule. */
+export function useMeetupsQuery(): UseQueryResult<Meetup[]> {
+  const { api } = useSession();
+  return useQuery({ queryKey: queryKeys.meetupList, queryFn: () => fetchMeetups(api) });
+}
+
+async function fetchMeetups(api: ApiClient, cursor?: string): Promise<Meetup[]> {
+  const { results, next } = await readData(api.GET('/meetups', { params: { query: { cursor } } }));
+  return next === null ? results : [...results, ...(await fetchMeetups(api, next))];
+}
+
+export function useMeetupQuery(id: string): UseQueryResult<Meetup> {
+  const { api, queryClient } = useSession();
+
+  return useQuery({
+    queryKey: queryKeys.meetup(id),
+    queryFn: () => readData(api.GET('/meetups/{id}', { params: { path: { id } } })),
+    // The list's copy lets a prompt open its meetup offline.
+    initialData: () =>
+      queryClient.getQueryData<Meetup[]>(queryKeys.meetupList)?.find((meetup) => meetup.id === id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** The returned function resolves to false if the user stops at the safety contact prompt. */
+export function useProposeMeetup(matchId: string): (proposal: MeetupProposal) => Promise<boolean> {
+  const { api, queryClient } = useSession();
+  const promptForContact = useContactPrompt();
+  const notificationPermission = usePermission('localNotifications');
+
+  return async ({ venue, startsAt, note }) => {
+    if (!(await promptForContact(matchId))) return false;
+    const body = { ...venue, matchId, note, startsAt: startsAt.toISOString() };
+    cacheMeetup(queryClient, await readData(api.POST('/meetups', { body })));
+    void invalidateKeys(queryClient, queryKeys.messages(matchId));
+    void notificationPermission.requestOnce();
+    return true;
+  };
+}
