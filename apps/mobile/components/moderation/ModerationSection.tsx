@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { useBlockOwner, useReportOwner } from '@/hooks/moderation/use-moderation-actions';
+import type { OwnerReference } from '@/types/api';
+
+interface ModerationSectionProps {
+  owner: OwnerReference;
+  canBlock?: boolean;
+  /** Rows above Report and Block. */
+  children?: ReactNode;
+}
+
+export function ModerationSection({
+  owner,
+  canBlock = true,
+  children,
+}: ModerationSectionProps): ReactNode {
+  const { t } = useTranslation();
+  const reportOwner = useReportOwner(owner);
+  const blockOwner = useBlockOwner(owner);
+  const { name } = owner;
+
+  return (
+    <Section>
+      {children}
+      <Row
+        kind="destructive"
+        icon="flag"
+        title={t('moderation.reportOwner', { name })}
+        isPending={reportOwner.isPending}
+        onPress={reportOwner.run}
+      />
+      {canBlock && (
+        <Row
+          kind="destructive"
+          icon="ban"
+          title={t('moderation.blockOwner', { name })}
+          isPending={blockOwner.isPending}
+          onPress={blockOwner.run}
+        />
+      )}
+    </Section>
+  );
+}

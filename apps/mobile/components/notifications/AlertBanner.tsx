@@ -1,0 +1,75 @@
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Surface } from '@/components/ui/Surface';
+import { Touchable } from '@/components/ui/Touchable';
+import {
+  useDismissAlert,
+  useNotificationSummaryQuery,
+} from '@/hooks/notifications/use-notifications';
+import { useOpenNotification } from '@/hooks/notifications/use-open-notification';
+import { cornerRadius, space } from '@/theme/tokens';
+
+/** The newest safety alert. It stays above every screen until the user dismisses it. */
+export function AlertBanner(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const openNotification = useOpenNotification();
+  const dismissAlert = useDismissAlert();
+  const alert = useNotificationSummaryQuery().data?.unreadAlerts[0];
+
+  useEffect(() => {
+    if (alert) AccessibilityInfo.announceForAccessibility(alert.title);
+  }, [alert]);
+
+  if (!alert) return null;
+  return (
+    <Surface
+      role="alert"
+      color="dangerFill"
+      style={[styles.banner, { marginTop: insets.top + space.xs }]}
+    >
+      <Touchable onPress={() => openNotification(alert)} style={styles.content}>
+        <Icon name="warning" color="textOnFill" />
+        <View style={styles.text}>
+          <AppText variant="secondaryStrong" color="textOnFill" numberOfLines={3}>
+            {alert.title}
+          </AppText>
+          <AppText variant="small" color="textOnFill" numberOfLines={1}>
+            {t('notifications.openAlert')}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="close"
+        color="textOnFill"
+        label={t('notifications.dismissAlert')}
+        isDisabled={dismissAlert.isPending}
+        onPress={() => dismissAlert.run(alert.id)}
+      />
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: space.xs,
+    borderRadius: cornerRadius.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingStart: space.s,
+    paddingVertical: space.xs,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,12 @@
+import type { IconAppearance } from '@/components/ui/Icon';
+import type { NotificationCategory } from '@/lib/push/notification-kinds';
+
+export const CATEGORY_APPEARANCE: Record<NotificationCategory, IconAppearance> = {
+  matches: { icon: 'paw', color: 'accentText' },
+  messages: { icon: 'chatbubble', color: 'violetText' },
+  meetups: { icon: 'calendar', color: 'warningText' },
+  nearbyLive: { icon: 'radio', color: 'dangerText' },
+  safety: { icon: 'shield-checkmark', color: 'successText' },
+};
+
+export const ALERT_APPEARANCE: IconAppearance = { icon: 'warning', color: 'dangerText' };

@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { useAdapters, useSession, useSessionStatus } from '@/hooks/app/contexts';
+import { usePermission } from '@/hooks/app/use-permission';
+import { useMeetupsQuery } from '@/hooks/meetups/use-meetups';
+import { isPrompt } from '@/lib/push/notification-kinds';
+import { queryKeys } from '@/lib/query/query-keys';
+import type { PushPayload } from '@/types/api';
+
+import { useOpenNotification } from './use-open-notification';
+
+export function usePushNotifications(): void {
+  const { localNotifications } = useAdapters();
+  const { pushService, safetyPrompts, statusStore } = useSession();
+  const openNotification = useOpenNotification();
+
+  // As a query, a failed registration is repeated on each reconnect and return to the foreground.
+  useQuery({
+    queryKey: queryKeys.pushRegistration,
+    queryFn: () => pushService.register().then(() => true),
+  });
+
+  const displayPush = useEffectEvent((payload: PushPayload) => {
+    const isOnScreen =
+      payload.kind === 'message' && payload.targetId === statusStore.getState().visibleChatId;
+    if (isPrompt(payload.kind)) void safetyPrompts.displayOnce(payload);
+    else if (!isOnScreen) void localNotifications.display(payload);
+  });
+  useEffect(() => pushService.onReceive(displayPush), [pushService]);
+
+  const openPressedPush = useEffectEvent(openNotification);
+  useEffect(() => localNotifications.onPress(openPressedPush), [localNotifications]);
+}
+
+/** Reconciles the phone's scheduled prompts on every change and every return to the foreground. */
+export function useSafetyPromptSchedule(): void {
+  const { safetyPrompts } = useSession();
+  const isForeground = useSessionStatus('isForeground');
+  const permission = usePermission('localNotifications');
+  const { data: meetups } = useMeetupsQuery();
+
+  useEffect(() => {
+    if (meetups) void safetyPrompts.reconcile(meetups);
+  }, [meetups, permission.state, isForeground, safetyPrompts]);
+}

@@ -1,0 +1,43 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { QueryBoundary } from '@/components/ui/QueryBoundary';
+import { SessionContext, useAuthState, usePreference } from '@/hooks/app/contexts';
+import { ProfileContext, useProfileQuery } from '@/hooks/profile/use-profile';
+
+import { MainNavigator } from './MainNavigator';
+import { OnboardingNavigator } from './OnboardingNavigator';
+import { SignInNavigator } from './SignInNavigator';
+
+export function RootNavigator(): ReactNode {
+  const { isRestoring, session } = useAuthState();
+
+  if (isRestoring) return null;
+  if (!session) return <SignInNavigator />;
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        <SignedInNavigator />
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+function SignedInNavigator(): ReactNode {
+  const profileQuery = useProfileQuery();
+  const hasFinishedLocationStep = usePreference('hasFinishedLocationStep');
+
+  return (
+    <QueryBoundary query={profileQuery}>
+      {(profile) => {
+        const isOnboarded =
+          profile.dogs.length > 0 && (profile.hasLocation || hasFinishedLocationStep);
+        return (
+          <ProfileContext value={profile}>
+            {isOnboarded ? <MainNavigator /> : <OnboardingNavigator />}
+          </ProfileContext>
+        );
+      }}
+    </QueryBoundary>
+  );
+}
