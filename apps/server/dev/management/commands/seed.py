@@ -3,13 +3,12 @@ from pathlib import Path
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import transaction
 
+from dev.seed_position import SEATTLE
 from dev.seeding.activity import create_activity, start_live_sessions
 from dev.seeding.logins import MODERATOR_LOGIN, create_moderator
 from dev.seeding.owners import create_owners
 from playbow.accounts.models import User
 from playbow.core.geography import Coordinates
-
-SEATTLE = Coordinates(lat=47.62, lng=-122.33)
 
 
 class Command(BaseCommand):
