@@ -1,4 +1,6 @@
 /** The browser preview: the real app and the real server, with stand-ins for the device. */
+import './preview/phone-inputs.css';
+
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 

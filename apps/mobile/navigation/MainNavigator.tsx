@@ -2,9 +2,8 @@ import type { LinkingOptions } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { AlertBanner } from '@/components/notifications/AlertBanner';
+import { AlertLayout } from '@/components/notifications/AlertLayout';
 import { CloseButton } from '@/components/ui/CloseButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ChatMenuScreen } from '@/screens/chat/ChatMenuScreen';
@@ -56,11 +55,9 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 export function MainNavigator(): ReactNode {
   return (
     <NavigationRoot linking={LINKING}>
-      <AlertBanner />
-      {/* Measures the insets again, because the banner can occupy the top one. */}
-      <SafeAreaProvider>
+      <AlertLayout>
         <MainStack />
-      </SafeAreaProvider>
+      </AlertLayout>
     </NavigationRoot>
   );
 }

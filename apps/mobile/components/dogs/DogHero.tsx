@@ -10,7 +10,7 @@ import { usePalette } from '@/hooks/app/use-palette';
 import { space } from '@/theme/tokens';
 import type { DogProfile } from '@/types/api';
 
-const PHOTO_HEIGHT = 300;
+export const PHOTO_HEIGHT = 300;
 
 export function DogHero({ dog }: { dog: DogProfile }): ReactNode {
   const { t } = useTranslation();
@@ -22,7 +22,15 @@ export function DogHero({ dog }: { dog: DogProfile }): ReactNode {
     <View style={styles.hero}>
       <View style={styles.photoFrame}>
         <Photo url={dog.photoUrl} style={{ height: PHOTO_HEIGHT + insets.top }} />
-        <LinearGradient colors={[transparentBackground, screenBackground]} style={styles.fade} />
+        {/* Keeps the status bar legible on any photo. */}
+        <LinearGradient
+          colors={[screenBackground, transparentBackground]}
+          style={[styles.fade, { top: 0, height: insets.top * 1.5 }]}
+        />
+        <LinearGradient
+          colors={[transparentBackground, screenBackground]}
+          style={[styles.fade, styles.bottomFade]}
+        />
       </View>
       <AppText role="heading" variant="display">
         {dog.name}
@@ -38,6 +46,7 @@ export function DogHero({ dog }: { dog: DogProfile }): ReactNode {
 const styles = StyleSheet.create({
   hero: { gap: space.xxs },
   photoFrame: { marginHorizontal: -space.m, marginTop: -space.m },
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 56 },
+  fade: { position: 'absolute', left: 0, right: 0 },
+  bottomFade: { bottom: 0, height: 56 },
   description: { marginTop: space.xs },
 });

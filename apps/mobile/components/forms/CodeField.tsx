@@ -25,7 +25,12 @@ export function CodeField({ form, label, normalize, ...inputProps }: CodeFieldPr
   });
 
   function changeCode(text: string): void {
-    const code = normalize(text);
+    // Typing or pasting after a complete code, such as a refused one, starts a new code.
+    const addedCode =
+      field.value.length === CODE_LENGTH && text.startsWith(field.value)
+        ? normalize(text.slice(CODE_LENGTH))
+        : '';
+    const code = addedCode || normalize(text);
     field.onChange(code);
     if (code.length === CODE_LENGTH && code !== field.value) form.submit();
   }

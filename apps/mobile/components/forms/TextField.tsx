@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     columnGap: space.s,
   },
   stackedLayout: { paddingTop: space.s },
-  label: { minWidth: 76 },
+  label: { minWidth: 80 },
   input: { flex: 1, minWidth: 120, minHeight: size.button },
   multilineInput: { minHeight: 88, paddingVertical: space.xs, verticalAlign: 'top' },
 });

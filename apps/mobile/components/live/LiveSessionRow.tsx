@@ -23,6 +23,7 @@ export function LiveSessionRow({ session }: { session: LiveSession }): ReactNode
         parkName: session.parkName,
         time: formatTime(session.endsAt),
       })}
+      maxLineCount={2}
       trailing={<OwnerMenuButton owner={session.owner} />}
       onPress={firstDog && (() => navigation.navigate('DogProfile', { dogId: firstDog.id }))}
     />

@@ -14,6 +14,7 @@ import {
   getBoundaryTimes,
   getDisplayStatus,
   hasArrived,
+  hasMainAction,
 } from '@/lib/meetups/meetup-actions';
 import type { Meetup } from '@/types/api';
 
@@ -35,7 +36,9 @@ export function MeetupDetail({ meetup }: { meetup: Meetup }): ReactNode {
   const status = getDisplayStatus(meetup, now);
 
   return (
-    <ScrollScreen footer={<MainMeetupAction meetup={meetup} now={now} />}>
+    <ScrollScreen
+      footer={hasMainAction(meetup, now) && <MainMeetupAction meetup={meetup} now={now} />}
+    >
       <MeetupHeader meetup={meetup} status={status} />
       {meetup.watchedAttendees.map((safety) => (
         <Section

@@ -49,6 +49,7 @@ function MeetupRow({ meetup }: { meetup: Meetup }): ReactNode {
       icon={isContact ? 'shield-checkmark' : 'calendar'}
       iconColor={STATUS_APPEARANCE[status].color}
       title={meetup.parkName}
+      maxLineCount={2}
       subtitle={`${formatDayAndTime(meetup.startsAt)} · ${role}`}
       onPress={() => navigation.navigate('Meetup', { meetupId: meetup.id })}
     />

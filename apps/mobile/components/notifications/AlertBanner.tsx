@@ -8,26 +8,19 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Surface } from '@/components/ui/Surface';
 import { Touchable } from '@/components/ui/Touchable';
-import {
-  useDismissAlert,
-  useNotificationSummaryQuery,
-} from '@/hooks/notifications/use-notifications';
+import { useDismissAlert } from '@/hooks/notifications/use-notifications';
 import { useOpenNotification } from '@/hooks/notifications/use-open-notification';
 import { cornerRadius, space } from '@/theme/tokens';
+import type { Schemas } from '@/types/api';
 
-/** The newest safety alert. It stays above every screen until the user dismisses it. */
-export function AlertBanner(): ReactNode {
+export function AlertBanner({ alert }: { alert: Schemas['Notification'] }): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const openNotification = useOpenNotification();
   const dismissAlert = useDismissAlert();
-  const alert = useNotificationSummaryQuery().data?.unreadAlerts[0];
 
-  useEffect(() => {
-    if (alert) AccessibilityInfo.announceForAccessibility(alert.title);
-  }, [alert]);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(alert.title), [alert]);
 
-  if (!alert) return null;
   return (
     <Surface
       role="alert"

@@ -12,7 +12,7 @@ import type { Dog, PersonalityType } from '@/types/api';
 /** The order of a quiz vector's elements. */
 const TRAITS: PersonalityType[] = ['explorer', 'cuddler', 'athlete', 'guardian', 'clown'];
 const MAX_TRAIT_SCORE = 4;
-const DOG_COLORS: ColorName[] = ['accentText', 'warningText'];
+const DOG_COLORS: ColorName[] = ['accentText', 'textSecondary'];
 
 /** One dog's trait scores, or two dogs' side by side. */
 export function TraitBars({ dogs }: { dogs: Dog[] }): ReactNode {

@@ -27,7 +27,12 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / textStyle.fontSize)}
-      style={[textStyle, { color: palette[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[
+        textStyle,
+        { color: palette[color], minWidth: 0 },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import dogImage from '@/assets/splash-icon.png';
+import dogImage from '@/assets/adaptive-icon-foreground.png';
 import { boxShadow, type ColorName, cornerRadius, fixedColors } from '@/theme/tokens';
 
 import { BrandGradient } from './BrandGradient';
@@ -38,8 +38,9 @@ export function Illustration({ icon, color = 'accentText' }: IllustrationProps):
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'center', width: DIAMETER, height: DIAMETER },
-  scene: { flex: 1, padding: 18, borderRadius: DIAMETER / 2, overflow: 'hidden' },
-  dog: { flex: 1 },
+  scene: { flex: 1, borderRadius: DIAMETER / 2, overflow: 'hidden' },
+  // The image has the wide transparent margin that an Android icon needs.
+  dog: { position: 'absolute', top: -10, bottom: -18, left: -14, right: -14 },
   bubble: {
     position: 'absolute',
     top: -2,

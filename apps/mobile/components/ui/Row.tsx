@@ -18,6 +18,8 @@ const TITLE_COLORS = {
 interface RowProps {
   title: string;
   subtitle?: string;
+  /** Shortens the title and the subtitle, for a row that opens the full text. */
+  maxLineCount?: number;
   value?: string;
   icon?: IconName;
   iconColor?: ColorName;
@@ -34,6 +36,7 @@ interface RowProps {
 export function Row({
   title,
   subtitle,
+  maxLineCount,
   value,
   icon,
   iconColor = 'accentText',
@@ -50,9 +53,11 @@ export function Row({
       {icon && <IconTile icon={icon} color={kind === 'destructive' ? 'dangerText' : iconColor} />}
       <View style={styles.columns}>
         <View style={styles.text}>
-          <AppText color={TITLE_COLORS[kind]}>{title}</AppText>
+          <AppText color={TITLE_COLORS[kind]} numberOfLines={maxLineCount}>
+            {title}
+          </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="secondary" color="textSecondary">
+            <AppText variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
               {subtitle}
             </AppText>
           )}

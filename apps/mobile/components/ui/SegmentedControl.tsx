@@ -34,8 +34,11 @@ export function SegmentedControl<Value>({
       color="controlBackground"
       style={styles.track}
     >
-      {segments.map((segment) => {
+      {segments.map((segment, index) => {
         const isSelected = selectedValues.includes(segment.value);
+        const previousSegment = segments[index - 1];
+        const hasDivider =
+          !isSelected && previousSegment && !selectedValues.includes(previousSegment.value);
         return (
           <Touchable
             key={segment.label}
@@ -45,6 +48,7 @@ export function SegmentedControl<Value>({
             color={isSelected ? 'selectedControlBackground' : undefined}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
+            {hasDivider && <Surface color="separator" style={styles.divider} />}
             <AppText variant={isSelected ? 'smallStrong' : 'small'} isCentered>
               {segment.label}
             </AppText>
@@ -59,6 +63,7 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: 2,
     padding: 2,
     borderRadius: cornerRadius.cell + 2,
   },
@@ -68,5 +73,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xxs,
     borderRadius: cornerRadius.cell,
   },
+  divider: { position: 'absolute', start: -1, top: space.s, bottom: space.s, width: 1 },
   selectedSegment: { boxShadow: boxShadow.control },
 });

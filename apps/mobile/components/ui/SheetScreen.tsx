@@ -42,9 +42,7 @@ export function SheetScreen({
       handleComponent={Handle}
       onClose={closeSheet}
     >
-      <BottomSheetScrollView
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.m }]}
-      >
+      <BottomSheetScrollView contentContainerStyle={styles.content}>
         <View style={styles.header}>
           <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
             {title}
@@ -52,6 +50,7 @@ export function SheetScreen({
           <CloseButton />
         </View>
         {children}
+        <View style={{ height: insets.bottom }} />
       </BottomSheetScrollView>
     </BottomSheet>
   );

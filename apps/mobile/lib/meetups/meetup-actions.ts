@@ -57,3 +57,7 @@ export function canConfirmSafety(meetup: Meetup, now: number): boolean {
   const hasDeadline = ownSafety.checkInDueAt !== null || ownSafety.departureDueAt !== null;
   return hasDeadline && !isArrivalPending(meetup, now);
 }
+
+export function hasMainAction(meetup: Meetup, now: number): boolean {
+  return canRespond(meetup, now) || isArrivalPending(meetup, now) || canConfirmSafety(meetup, now);
+}

@@ -5,7 +5,7 @@ import type { TokenPair } from '@/types/api';
 
 import { readJson, writeJson } from './json-storage';
 
-const TOKENS_KEY = 'tokens.v1';
+export const TOKENS_KEY = 'tokens.v1';
 const PENDING_REVOCATION_KEY = 'pendingRevocation';
 
 interface TokenStorage {

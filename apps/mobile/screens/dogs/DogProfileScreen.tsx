@@ -1,41 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DogFacts } from '@/components/dogs/DogFacts';
 import { DogHero } from '@/components/dogs/DogHero';
+import { DogProfileHeader } from '@/components/dogs/DogProfileHeader';
 import { ModerationSection } from '@/components/moderation/ModerationSection';
 import { OwnerRow } from '@/components/profile/OwnerRow';
 import { PersonalitySection } from '@/components/quiz/PersonalitySection';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryBoundary } from '@/components/ui/QueryBoundary';
-import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Section } from '@/components/ui/Section';
 import { useSession } from '@/hooks/app/contexts';
 import { useDogProfileQuery } from '@/hooks/dogs/use-dogs';
 import { space } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 
-export function DogProfileScreen({ navigation, route }: ScreenProps<'DogProfile'>): ReactNode {
+export function DogProfileScreen({ route }: ScreenProps<'DogProfile'>): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { userId } = useSession();
   const dogQuery = useDogProfileQuery(route.params.dogId);
+  const scrollY = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler((event) => scrollY.set(event.contentOffset.y));
 
   return (
     <>
-      <IconButton
-        icon="chevron-back"
-        label={t('common.back')}
-        color="textOnFill"
-        background="photoOverlay"
-        onPress={() => navigation.goBack()}
-        style={[styles.backButton, { top: insets.top + space.xs }]}
-      />
+      <DogProfileHeader scrollY={scrollY} />
       <QueryBoundary query={dogQuery}>
         {(dog) => (
-          <ScrollScreen>
+          <Animated.ScrollView
+            onScroll={trackScroll}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + space.l }]}
+          >
             <DogHero dog={dog} />
             <DogFacts dog={dog} />
             <PersonalitySection dog={dog} />
@@ -46,7 +44,7 @@ export function DogProfileScreen({ navigation, route }: ScreenProps<'DogProfile'
               />
             </Section>
             {dog.ownerId !== userId && <ModerationSection owner={dog.owner} />}
-          </ScrollScreen>
+          </Animated.ScrollView>
         )}
       </QueryBoundary>
     </>
@@ -54,5 +52,5 @@ export function DogProfileScreen({ navigation, route }: ScreenProps<'DogProfile'
 }
 
 const styles = StyleSheet.create({
-  backButton: { position: 'absolute', start: space.m, zIndex: 1 },
+  content: { gap: space.l, padding: space.m },
 });

@@ -32,7 +32,7 @@ export function AddEmailContactScreen(): ReactNode {
           control={form.control}
           name="email"
           label={t('common.email')}
-          placeholder={t('signIn.emailPlaceholder')}
+          placeholder={t('contacts.emailPlaceholder')}
           validate={createRequiredTextValidator(API_LIMITS['EmailContactInputRequest.email'])}
         />
       </Section>

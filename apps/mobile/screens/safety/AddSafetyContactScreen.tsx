@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OwnerRow } from '@/components/profile/OwnerRow';
+import { Button } from '@/components/ui/Button';
 import { PagedCardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Row';
@@ -48,9 +49,23 @@ export function AddSafetyContactScreen({ navigation }: ScreenProps<'AddSafetyCon
 }
 
 function CandidateRow({ owner }: { owner: OwnerSummary }): ReactNode {
+  const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const { addOwner } = useContactChanges();
   const addContact = useAction(() => addOwner(owner.id).then(closeScreen));
 
-  return <OwnerRow owner={owner} isPending={addContact.isPending} onPress={addContact.run} />;
+  return (
+    <OwnerRow
+      owner={owner}
+      trailing={
+        <Button
+          variant="plain"
+          shape="compact"
+          label={t('common.add')}
+          isPending={addContact.isPending}
+          onPress={addContact.run}
+        />
+      }
+    />
+  );
 }
