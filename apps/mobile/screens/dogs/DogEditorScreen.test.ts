@@ -1,0 +1,81 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  choosePhoto,
+  fillField,
+  launchApp,
+  openTab,
+  pressButtons,
+  pressOption,
+} from '@/test-support/app-driver';
+import { buildDog, buildProfile } from '@/test-support/builders';
+import { device, server } from '@/test-support/canned-app';
+
+async function openEditor(rowName: string) {
+  launchApp(device);
+  await openTab('Profile');
+  await pressButtons(rowName);
+}
+
+test('the optional facts are saved', async () => {
+  server.setResponse('patch', '/dogs/{id}', buildDog('Biscuit'));
+  await openEditor('Biscuit');
+
+  await fillField('Birth year', ' 2020 ');
+  await fillField('About', 'Loves puddles');
+  await pressOption('Large');
+  await pressButtons('Save');
+
+  expect((await server.waitForRequest('patch', '/dogs/{id}')).body).toMatchObject({
+    birthYear: 2020,
+    description: 'Loves puddles',
+    size: 'large',
+  });
+});
+
+test('a new dog appears on the Profile tab', async () => {
+  server.setResponse('post', '/media', { photoUrl: 'https://example.com/upload.jpg' });
+  server.setResponse('post', '/dogs', buildDog('Bo'));
+  await openEditor('Add a dog');
+
+  await choosePhoto();
+  await fillField('Name', 'Bo');
+  await pressOption('Male');
+  await pressButtons('Save');
+
+  expect(await screen.findByRole('button', { name: 'Bo' })).toBeOnTheScreen();
+});
+
+test('a new dog needs a sex', async () => {
+  await openEditor('Add a dog');
+
+  await pressButtons('Save');
+
+  expect(await screen.findByText('Please choose one.')).toBeOnTheScreen();
+});
+
+test('closing an edited form asks first, and can keep the text', async () => {
+  await openEditor('Biscuit');
+  await fillField('Breed', 'Beagle');
+
+  await pressButtons('Close', 'Keep editing');
+
+  expect(await screen.findByLabelText('Breed')).toHaveDisplayValue('Beagle');
+});
+
+test('the only dog cannot be removed', async () => {
+  await openEditor('Biscuit');
+
+  await screen.findByLabelText('Breed');
+  expect(screen.queryByText('Remove this dog')).toBeNull();
+});
+
+test('a removed dog leaves the Profile tab', async () => {
+  server.setResponse('get', '/me', buildProfile({ dogs: [buildDog('Biscuit'), buildDog('Bo')] }));
+  await openEditor('Bo');
+
+  await pressButtons('Remove this dog', 'Remove');
+
+  await screen.findByRole('button', { name: 'Add a dog' });
+  await waitFor(() => expect(screen.queryByText('Bo')).not.toBeOnTheScreen());
+});

@@ -1,0 +1,68 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { launchApp, pressButtons } from '@/test-support/app-driver';
+import { buildMeetup, buildNotification, buildPage } from '@/test-support/builders';
+import { device, server } from '@/test-support/canned-app';
+
+const ALERT = buildNotification('check_in_missed', 'meetup-1');
+
+beforeEach(() => server.setResponse('get', '/meetups/{id}', buildMeetup(0)));
+
+test.each([
+  ['match', 'match-1', 'Propose meetup'],
+  ['nearby_live', 'live-ben', 'Out now'],
+  ['meetup_accepted', 'meetup-1', "Who's going"],
+  ['safety_contact_added', 'ben', 'On Playbow'],
+] as const)('a %s row opens the screen that it is about', async (kind, targetId, expectedText) => {
+  const notification = buildNotification(kind, targetId);
+  server.setResponse('get', '/notifications', buildPage(notification));
+  launchApp(device);
+
+  await pressButtons('Notifications', notification.title);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('a pressed push opens the screen that it is about', async () => {
+  launchApp(device);
+  await screen.findByText(/No more dogs/);
+
+  device.localNotifications.pressNotification(buildNotification('message', 'match-1'));
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('opening the list marks everything but alerts as read', async () => {
+  const notification = buildNotification('match', 'match-1');
+  server.setResponse('get', '/notifications', buildPage(ALERT, notification));
+  launchApp(device);
+
+  await pressButtons('Notifications');
+
+  expect((await server.waitForRequest('post', '/notifications/read')).body).toEqual({
+    notificationIds: [notification.id],
+  });
+});
+
+describe('an alert whose push never arrived', () => {
+  beforeEach(async () => {
+    server.setResponse('get', '/notifications/summary', { unreadCount: 1, unreadAlerts: [ALERT] });
+    launchApp(device);
+    await screen.findByText(/No more dogs/);
+  });
+
+  test('it stays on screen after it is opened', async () => {
+    await pressButtons(ALERT.title);
+
+    await screen.findByText("Who's going");
+    expect(screen.getByText(ALERT.title)).toBeOnTheScreen();
+  });
+
+  test('it disappears when dismissed', async () => {
+    server.setResponse('get', '/notifications/summary', { unreadCount: 0, unreadAlerts: [] });
+
+    await pressButtons('Dismiss alert');
+
+    await waitFor(() => expect(screen.queryByText(ALERT.title)).not.toBeOnTheScreen());
+  });
+});

@@ -1,0 +1,62 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { launchApp, openTab, pressButtons } from '@/test-support/app-driver';
+import { buildPage, getTimeFromNow } from '@/test-support/builders';
+import { device, server } from '@/test-support/canned-app';
+
+beforeEach(async () => {
+  device.localNotifications.setPermission('denied');
+  launchApp(device);
+  await openTab('Profile');
+  await pressButtons('Settings');
+});
+
+test('a toggle saves only its own setting', async () => {
+  fireEvent(await screen.findByRole('switch', { name: 'Live nearby' }), 'valueChange', false);
+
+  expect((await server.waitForRequest('patch', '/me/notification-settings')).body).toEqual({
+    nearbyLive: false,
+  });
+});
+
+test('a toggle that could not be saved returns to its stored value', async () => {
+  server.setUnreachable('patch', '/me/notification-settings');
+
+  fireEvent(await screen.findByRole('switch', { name: 'Messages' }), 'valueChange', false);
+  await pressButtons('Close');
+
+  expect(await screen.findByRole('switch', { name: 'Messages' })).toBeChecked();
+});
+
+test('a denied permission leads to the system settings', async () => {
+  await pressButtons('Off');
+
+  expect(device.openSystemSettings).toHaveBeenCalled();
+});
+
+test('the data export goes to the share sheet as JSON', async () => {
+  server.setResponse('get', '/account/export', { name: 'Ana' });
+
+  await pressButtons('Export my data');
+
+  await waitFor(() =>
+    expect(device.sharing.shareJsonFile).toHaveBeenCalledWith(
+      'playbow-data.json',
+      '{\n  "name": "Ana"\n}',
+    ),
+  );
+});
+
+test('a past match can be reported', async () => {
+  server.setResponse(
+    'get',
+    '/past-matches',
+    buildPage({ matchId: 'match-1', userId: 'ben', name: 'Ben', matchedAt: getTimeFromNow(0) }),
+  );
+
+  await pressButtons('Report a past match', 'Report');
+
+  expect((await server.waitForRequest('post', '/reports')).body).toMatchObject({
+    reportedId: 'ben',
+  });
+});
