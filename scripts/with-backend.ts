@@ -2,7 +2,7 @@
  * Runs a command against a real, isolated backend with its own database, Redis keys and ports.
  *
  * Usage: tsx scripts/with-backend.ts COMMAND [ARGUMENTS]
- * The command receives API_URL and INBOX_URL, and the variables that manage.py needs.
+ * The command receives API_URL, INBOX_URL, a free PREVIEW_PORT, and the variables of manage.py.
  */
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -48,6 +48,7 @@ try {
       ...buildServerEnv(backend),
       API_URL: getApiUrl(backend),
       INBOX_URL: getInboxUrl(backend),
+      PREVIEW_PORT: String(await getPort()),
     },
     stdio: 'inherit',
     reject: false,
