@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readData } from '@/lib/api/client';
 import {
   answerQuizQuestions,
+  choosePhoto,
   fillField,
   findCard,
   launchApp,
@@ -85,7 +86,9 @@ test('a passed dog never reappears and forms no match', async () => {
 test('a distance of 10 km shows the dog at 3 km and not the dog at 20 km', async () => {
   const ana = await createOwner('Ana', 'Biscuit');
   await Promise.all([createOwnerAtDistance(ana, 'Near', 3), createOwnerAtDistance(ana, 'Far', 20)]);
-  await ana.api.PUT('/me/filter', { body: { gender: 'any', accountType: 'any', maxKm: 50 } });
+  await ana.api.PUT('/me/filter', {
+    body: { gender: 'any', accountType: 'any', maxKm: 50, dogSizes: [] },
+  });
   launchApp(createFakeDevice(ana));
   await screen.findByText('Far', { includeHiddenElements: true });
 

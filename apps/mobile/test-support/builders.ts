@@ -3,6 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 
 import type {
   DeckCard,
+  DeckFilter,
   Dog,
   DogProfile,
   GroupSession,
@@ -20,7 +21,7 @@ import type {
 
 export const POSITION = { lat: 47.62, lng: -122.33 };
 export const TOKENS = { userId: 'ana', accessToken: 'access-1', refreshToken: 'refresh-1' };
-export const FILTER = { gender: 'any', accountType: 'any', maxKm: 10 } as const;
+export const FILTER: DeckFilter = { gender: 'any', accountType: 'any', maxKm: 10, dogSizes: [] };
 
 export function getTimeFromNow(minutes: number): string {
   return addMinutes(Date.now(), minutes).toISOString();

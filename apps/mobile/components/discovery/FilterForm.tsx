@@ -27,7 +27,7 @@ export function FilterForm({ filter }: { filter: DeckFilter }): ReactNode {
   const { control } = form;
   const { field: distanceField } = useController({ control, name: 'maxKm' });
   const { field: sizesField } = useController({ control, name: 'dogSizes' });
-  const dogSizes = sizesField.value ?? [];
+  const dogSizes = sizesField.value;
   const anyChoice = { value: 'any', label: t('filters.any') } as const;
 
   return (

@@ -9,7 +9,7 @@ export function getWiderDistanceKm({ maxKm }: DeckFilter): number | undefined {
   return DISTANCE_STEPS_KM.find((stepKm) => stepKm > maxKm);
 }
 
-export function hasRestrictions({ gender, accountType, dogSizes = [] }: DeckFilter): boolean {
+export function hasRestrictions({ gender, accountType, dogSizes }: DeckFilter): boolean {
   return gender !== 'any' || accountType !== 'any' || dogSizes.length > 0;
 }
 

@@ -151,7 +151,7 @@ describe('empty deck', () => {
   });
 
   test('at 50 km one tap clears the filters', async () => {
-    const clearedFilter = { ...FILTER, maxKm: 50, dogSizes: [] };
+    const clearedFilter = { ...FILTER, maxKm: 50 };
     server.setResponse('get', '/me/filter', {
       gender: 'male',
       accountType: 'walker',
