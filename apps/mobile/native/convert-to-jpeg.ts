@@ -6,10 +6,14 @@ const JPEG_QUALITY = 0.85;
 /** Returns the URI of a JPEG copy of the image at `uri`, scaled down to at most 1080 px a side. */
 export async function convertToJpeg(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
+  const originalImage = await context.renderAsync();
+  const { width, height } = originalImage;
   if (Math.max(width, height) > MAX_SIDE_PX) {
     context.resize(width > height ? { width: MAX_SIDE_PX } : { height: MAX_SIDE_PX });
   }
-  const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  const scaledImage = await context.renderAsync();
+  const jpeg = await scaledImage.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded 48 MP photo holds about 200 MB, which must not wait for the garbage collector.
+  for (const nativeObject of [scaledImage, originalImage, context]) nativeObject.release();
+  return jpeg.uri;
 }
