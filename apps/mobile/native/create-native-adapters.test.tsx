@@ -6,9 +6,7 @@ import { createApp } from '@/create-app';
 import { createNativeAdapters } from './create-native-adapters';
 
 jest.mock('@notifee/react-native');
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage');
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
 jest.mock('expo-constants', () => ({

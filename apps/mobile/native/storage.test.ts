@@ -1,9 +1,7 @@
 import { hasInstallationFlag, setInstallationFlag } from './installation-flags';
 import { storage } from './storage';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage');
 
 test("clear removes an account's items", async () => {
   await storage.setItem('user-1.outbox', '[]');

@@ -21,9 +21,7 @@ const PROMPT: PushPayload = {
   targetId: 'meetup-1',
 };
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage');
 jest.mock('@notifee/react-native');
 const notifee = jest.requireMock<{ default: Record<keyof typeof Notifee, jest.Mock> }>(
   '@notifee/react-native',

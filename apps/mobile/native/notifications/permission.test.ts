@@ -5,9 +5,7 @@ import { setPlatform } from '@/test-support/set-platform';
 
 import { getPermission, requestPermission } from './permission';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual<object>('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage');
 jest.mock('@notifee/react-native');
 const notifee = jest.requireMock<{ default: Record<keyof typeof Notifee, jest.Mock> }>(
   '@notifee/react-native',
