@@ -6,7 +6,6 @@ function defineProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch,
-    testPathIgnorePatterns: ['<rootDir>/phone-build/'],
     testEnvironment: './test-support/jest-environment.js',
     setupFilesAfterEnv: ['./test-support/jest-setup.ts'],
     transform: {

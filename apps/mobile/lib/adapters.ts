@@ -59,7 +59,7 @@ export interface AppleSignIn {
   Button: ComponentType<{ onPress: () => void }>;
 }
 
-export interface DialogOption<Value> {
+interface DialogOption<Value> {
   label: string;
   value: Value;
   isDestructive?: boolean;

@@ -14,6 +14,8 @@ import { RefusedMessageActions } from './RefusedMessageActions';
 export const MessageRow = memo(function MessageRow(row: ChatRow): ReactNode {
   const { t } = useTranslation();
   const { isOwn, meetupId, refusalMessage } = row;
+  const isSending = row.isQueued && refusalMessage === undefined;
+  const status = isSending ? t('chat.sending') : formatTime(row.sentAt);
 
   return (
     <View style={styles.row}>
@@ -36,6 +38,10 @@ export const MessageRow = memo(function MessageRow(row: ChatRow): ReactNode {
       ) : (
         <Surface
           accessible
+          aria-label={t(isOwn ? 'chat.ownMessageLabel' : 'chat.receivedMessageLabel', {
+            body: row.body,
+            status,
+          })}
           color={isOwn ? 'accentFill' : 'cardBackground'}
           style={[styles.bubble, isOwn && styles.own]}
         >
@@ -48,7 +54,7 @@ export const MessageRow = memo(function MessageRow(row: ChatRow): ReactNode {
               color={isOwn ? 'textOnFill' : 'textSecondary'}
               style={styles.time}
             >
-              {row.isQueued ? t('chat.sending') : formatTime(row.sentAt)}
+              {status}
             </AppText>
           )}
         </Surface>

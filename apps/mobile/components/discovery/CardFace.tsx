@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { PERSONALITY_APPEARANCE } from '@/components/quiz/personality-appearance';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, CompactText } from '@/components/ui/AppText';
 import { Photo } from '@/components/ui/Photo';
 import { Pill } from '@/components/ui/Pill';
 import { Surface } from '@/components/ui/Surface';
@@ -19,33 +19,35 @@ export function CardFace({ card }: { card: DeckCard }): ReactNode {
   return (
     <Surface color="cardBackground" style={styles.face}>
       <Photo url={card.photoUrl} style={StyleSheet.absoluteFill} />
-      <LinearGradient
-        colors={['transparent', fixedColors.photoOverlay, fixedColors.photoScrim]}
-        locations={[0, 0.42, 1]}
-        style={styles.caption}
-      >
-        <AppText variant="title" color="textOnFill" numberOfLines={2}>
-          {formatCardTitle(card)}
-        </AppText>
-        <AppText variant="secondary" color="textOnFill">
-          {formatCardFacts(card)}
-        </AppText>
-        {personalityType !== null && (
-          <View style={styles.pills}>
-            <Pill
-              {...PERSONALITY_APPEARANCE[personalityType]}
-              label={t(`quiz.types.${personalityType}.name`)}
-            />
-            {compatibility !== null && (
+      <CompactText>
+        <LinearGradient
+          colors={['transparent', fixedColors.photoOverlay, fixedColors.photoScrim]}
+          locations={[0, 0.42, 1]}
+          style={styles.caption}
+        >
+          <AppText variant="title" color="textOnFill" numberOfLines={2}>
+            {formatCardTitle(card)}
+          </AppText>
+          <AppText variant="secondary" color="textOnFill">
+            {formatCardFacts(card)}
+          </AppText>
+          {personalityType !== null && (
+            <View style={styles.pills}>
               <Pill
-                icon="paw"
-                color="textPrimary"
-                label={t('quiz.compatibility', { percent: compatibility })}
+                {...PERSONALITY_APPEARANCE[personalityType]}
+                label={t(`quiz.types.${personalityType}.name`)}
               />
-            )}
-          </View>
-        )}
-      </LinearGradient>
+              {compatibility !== null && (
+                <Pill
+                  icon="paw"
+                  color="textPrimary"
+                  label={t('quiz.compatibility', { percent: compatibility })}
+                />
+              )}
+            </View>
+          )}
+        </LinearGradient>
+      </CompactText>
     </Surface>
   );
 }

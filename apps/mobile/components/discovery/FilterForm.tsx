@@ -40,7 +40,7 @@ export function FilterForm({ filter }: { filter: DeckFilter }): ReactNode {
           <Slider
             accessibilityLabel={t('filters.distance')}
             aria-valuenow={distanceField.value}
-            aria-valuetext={t('filters.withinDistance', { km: distanceField.value })}
+            accessibilityValue={{ text: t('filters.withinDistance', { km: distanceField.value }) }}
             minimumValue={DISTANCE_LIMITS_KM.minimum}
             maximumValue={DISTANCE_LIMITS_KM.maximum}
             step={1}

@@ -67,7 +67,7 @@ export function SwipeableCard({ ref, card, isTop, onSwipe }: SwipeableCardProps)
         aria-hidden={!isTop}
         aria-label={describeCard(card)}
         accessibilityActions={[
-          { name: 'activate' },
+          { name: 'activate', label: t('dog.viewProfile', { name: card.name }) },
           { name: 'boop', label: t('swipe.boop') },
           { name: 'pass', label: t('swipe.pass') },
         ]}

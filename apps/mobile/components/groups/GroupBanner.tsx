@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, CompactText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -35,14 +35,16 @@ export function GroupBanner({ session }: { session: GroupSession }): ReactNode {
       style={styles.banner}
     >
       <Avatar url={session.friend?.photoUrl ?? ''} diameter={32} placeholderIcon="people" />
-      <AppText
-        variant="secondaryStrong"
-        color={STATUS_COLORS[session.friendStatus]}
-        numberOfLines={2}
-        style={styles.status}
-      >
-        {isLimitReached ? t('group.limitReached') : describeGroupSession(session)}
-      </AppText>
+      <CompactText>
+        <AppText
+          variant="secondaryStrong"
+          color={STATUS_COLORS[session.friendStatus]}
+          numberOfLines={2}
+          style={styles.status}
+        >
+          {isLimitReached ? t('group.limitReached') : describeGroupSession(session)}
+        </AppText>
+      </CompactText>
       <Icon name={hasEnded ? 'close' : 'chevron-forward'} color="textSecondary" size={17} />
     </Touchable>
   );

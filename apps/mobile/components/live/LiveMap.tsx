@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CompactText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Pill } from '@/components/ui/Pill';
@@ -74,11 +75,13 @@ export function LiveMap({
         onLayout={(event) => setPanelHeight(event.nativeEvent.layout.height)}
         style={styles.panel}
       >
-        <LivePanel
-          sessions={sessions}
-          selectedVenue={selectedVenue}
-          onClearVenue={() => setSelectedVenue(undefined)}
-        />
+        <CompactText>
+          <LivePanel
+            sessions={sessions}
+            selectedVenue={selectedVenue}
+            onClearVenue={() => setSelectedVenue(undefined)}
+          />
+        </CompactText>
       </Surface>
     </View>
   );

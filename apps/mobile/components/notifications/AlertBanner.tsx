@@ -1,13 +1,14 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, CompactText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Surface } from '@/components/ui/Surface';
 import { Touchable } from '@/components/ui/Touchable';
+import { useAnnouncement } from '@/hooks/app/use-announcement';
 import { useDismissAlert } from '@/hooks/notifications/use-notifications';
 import { useOpenNotification } from '@/hooks/notifications/use-open-notification';
 import { cornerRadius, space } from '@/theme/tokens';
@@ -18,8 +19,7 @@ export function AlertBanner({ alert }: { alert: Schemas['Notification'] }): Reac
   const insets = useSafeAreaInsets();
   const openNotification = useOpenNotification();
   const dismissAlert = useDismissAlert();
-
-  useEffect(() => AccessibilityInfo.announceForAccessibility(alert.title), [alert]);
+  useAnnouncement(alert.title);
 
   return (
     <Surface
@@ -30,12 +30,14 @@ export function AlertBanner({ alert }: { alert: Schemas['Notification'] }): Reac
       <Touchable onPress={() => openNotification(alert)} style={styles.content}>
         <Icon name="warning" color="textOnFill" />
         <View style={styles.text}>
-          <AppText variant="secondaryStrong" color="textOnFill" numberOfLines={3}>
-            {alert.title}
-          </AppText>
-          <AppText variant="small" color="textOnFill" numberOfLines={1}>
-            {t('notifications.openAlert')}
-          </AppText>
+          <CompactText>
+            <AppText variant="secondaryStrong" color="textOnFill" numberOfLines={3}>
+              {alert.title}
+            </AppText>
+            <AppText variant="small" color="textOnFill" numberOfLines={1}>
+              {t('notifications.openAlert')}
+            </AppText>
+          </CompactText>
         </View>
       </Touchable>
       <IconButton

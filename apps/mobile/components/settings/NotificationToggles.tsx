@@ -61,7 +61,7 @@ function ToggleRow({
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={saveSetting.isPending ? requestedValue : isEnabled}
           disabled={saveSetting.isPending}
           onValueChange={changeSetting}

@@ -1,12 +1,12 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { usePalette } from '@/hooks/app/use-palette';
-import { type ColorName, textStyles } from '@/theme/tokens';
+import { type ColorName, maxFontScale, textStyles } from '@/theme/tokens';
 
 /** Text grows with the system's text size up to this size, as the platforms' own titles do. */
 const MAX_FONT_SIZE = 40;
-const MAX_FONT_SCALE = 2;
+const MaxFontScaleContext = createContext(maxFontScale.regular);
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof textStyles;
@@ -22,11 +22,12 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const palette = usePalette();
+  const maxScale = use(MaxFontScaleContext);
   const textStyle = textStyles[variant];
 
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / textStyle.fontSize)}
+      maxFontSizeMultiplier={Math.min(maxScale, MAX_FONT_SIZE / textStyle.fontSize)}
       style={[
         textStyle,
         { color: palette[color], minWidth: 0 },
@@ -36,4 +37,9 @@ export function AppText({
       {...props}
     />
   );
+}
+
+/** Limits the growth of text in an area that cannot scroll, such as a card or a banner. */
+export function CompactText({ children }: { children: ReactNode }): ReactNode {
+  return <MaxFontScaleContext value={maxFontScale.compact}>{children}</MaxFontScaleContext>;
 }

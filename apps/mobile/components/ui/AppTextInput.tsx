@@ -2,7 +2,7 @@ import type { ComponentPropsWithRef, ReactNode } from 'react';
 import { TextInput } from 'react-native';
 
 import { usePalette } from '@/hooks/app/use-palette';
-import { textStyles } from '@/theme/tokens';
+import { maxFontScale, textStyles } from '@/theme/tokens';
 
 export function AppTextInput({
   style,
@@ -12,7 +12,7 @@ export function AppTextInput({
 
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale.regular}
       placeholderTextColor={palette.textSecondary}
       style={[{ color: palette.textPrimary, fontSize: textStyles.body.fontSize }, style]}
       {...props}

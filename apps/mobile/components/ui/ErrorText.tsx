@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
+
+import { useAnnouncement } from '@/hooks/app/use-announcement';
 
 import { AppText } from './AppText';
 
@@ -9,9 +10,7 @@ interface ErrorTextProps {
 }
 
 export function ErrorText({ message, isCentered }: ErrorTextProps): ReactNode {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -97,9 +97,18 @@ export function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.xxs, paddingHorizontal: space.m },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.xxs,
+    paddingHorizontal: space.m,
+  },
   content: {
-    flex: 1,
+    // With large text, a wide trailing control moves to its own line.
+    flexBasis: '55%',
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

@@ -4,8 +4,8 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCloseScreen } from '@/hooks/app/use-stack-navigation';
@@ -25,6 +25,8 @@ export function SheetScreen({
 }): ReactNode {
   const insets = useSafeAreaInsets();
   const closeSheet = useCloseScreen();
+  // Android keeps the keyboard of the screen beneath a transparent modal open.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <BottomSheet

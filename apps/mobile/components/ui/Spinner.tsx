@@ -13,5 +13,11 @@ interface SpinnerProps {
 export function Spinner({ color = 'textSecondary', size }: SpinnerProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  return <ActivityIndicator aria-label={t('common.loading')} color={palette[color]} size={size} />;
+  return (
+    <ActivityIndicator
+      accessibilityLabel={t('common.loading')}
+      color={palette[color]}
+      size={size}
+    />
+  );
 }

@@ -9,10 +9,10 @@ const SEED_POSITION = { lat: 47.62, lng: -122.33 };
 test.describe.configure({ mode: 'default' });
 
 test.beforeAll(async () => {
-  const { PHOTO_DIRECTORY } = process.env;
+  const photoDirectory = process.env.PHOTO_DIRECTORY;
   await runManagementCommand([
     'seed',
-    ...(PHOTO_DIRECTORY ? ['--photo-directory', PHOTO_DIRECTORY] : []),
+    ...(photoDirectory ? ['--photo-directory', photoDirectory] : []),
   ]);
 });
 

@@ -1,21 +1,52 @@
+import { CommonActions, StackActions } from '@react-navigation/native';
+
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { getCategory } from '@/lib/push/notification-kinds';
 import type { PushPayload } from '@/types/api';
+import type { StackParams } from '@/types/navigation';
 
-/** Returns a function that opens the screen which a push or a stored notification is about. */
-export function useOpenNotification(): (notification: PushPayload) => void {
+type Route = {
+  [Name in keyof StackParams]: { name: Name; params: StackParams[Name] };
+}[keyof StackParams];
+
+/**
+ * Returns a function that opens the screen which a push or a stored notification is about.
+ *
+ * A push can be pressed while a modal is open, and iOS would present the new screen as another
+ * modal, without a back button. `closesOpenScreens` prevents that.
+ */
+export function useOpenNotification({ closesOpenScreens = false } = {}): (
+  notification: PushPayload,
+) => void {
   const navigation = useStackNavigation();
 
-  return ({ kind, targetId }) => {
-    const category = getCategory(kind);
-    if (category === 'matches' || category === 'messages') {
-      navigation.navigate('Chat', { matchId: targetId });
-    } else if (category === 'nearbyLive') {
-      navigation.navigate('Tabs', { screen: 'Live' }, { pop: true });
-    } else if (kind === 'safety_contact_added') {
-      navigation.navigate('SafetyContacts');
+  return (notification) => {
+    const { name, params } = getTargetRoute(notification);
+    if (name === 'Tabs') {
+      navigation.dispatch(StackActions.popTo(name, params));
+    } else if (closesOpenScreens) {
+      navigation.dispatch((state) =>
+        CommonActions.reset({
+          ...state,
+          index: 1,
+          routes: [...state.routes.slice(0, 1), { name, params }],
+        }),
+      );
     } else {
-      navigation.navigate('Meetup', { meetupId: targetId });
+      navigation.dispatch(CommonActions.navigate(name, params));
     }
   };
+}
+
+function getTargetRoute({ kind, targetId }: PushPayload): Route {
+  if (kind === 'safety_contact_added') return { name: 'SafetyContacts', params: undefined };
+  switch (getCategory(kind)) {
+    case 'matches':
+    case 'messages':
+      return { name: 'Chat', params: { matchId: targetId } };
+    case 'nearbyLive':
+      return { name: 'Tabs', params: { screen: 'Live' } };
+    default:
+      return { name: 'Meetup', params: { meetupId: targetId } };
+  }
 }

@@ -13,7 +13,7 @@ import { useOpenNotification } from './use-open-notification';
 export function usePushNotifications(): void {
   const { localNotifications } = useAdapters();
   const { pushService, safetyPrompts, statusStore } = useSession();
-  const openNotification = useOpenNotification();
+  const openNotification = useOpenNotification({ closesOpenScreens: true });
 
   // As a query, a failed registration is repeated on each reconnect and return to the foreground.
   useQuery({

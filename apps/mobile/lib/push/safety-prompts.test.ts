@@ -57,6 +57,17 @@ test('a prompt is scheduled once the permission is granted', async () => {
   expect(notifications.fireTimeById.size).toBe(1);
 });
 
+test('a prompt that the system dropped is scheduled again', async () => {
+  const { notifications, prompts } = createPrompts();
+  const meetups = [buildMeetup(60)];
+  await prompts.reconcile(meetups);
+  notifications.fireTimeById.clear();
+
+  await prompts.reconcile(meetups);
+
+  expect(notifications.fireTimeById.size).toBe(1);
+});
+
 test('a pushed prompt that arrives first replaces the scheduled one', async () => {
   const { notifications, prompts } = createPrompts();
   await prompts.reconcile([buildMeetup(0)]);

@@ -43,11 +43,10 @@ export function createSafetyPrompts(
     const previousDueTimes = await readDueTimes();
     const dueTimes: Record<string, string> = {};
     for (const { payload, dueAt } of prompts) {
-      if (previousDueTimes[payload.id] !== dueAt) {
-        if (Date.parse(dueAt) <= Date.now()) continue;
-        await notifications.schedule(payload, new Date(dueAt));
-      }
-      dueTimes[payload.id] = dueAt;
+      const isFuture = Date.parse(dueAt) > Date.now();
+      // An unchanged prompt is scheduled again, because Android drops alarms on a force stop.
+      if (isFuture) await notifications.schedule(payload, new Date(dueAt));
+      if (isFuture || previousDueTimes[payload.id] === dueAt) dueTimes[payload.id] = dueAt;
     }
     const obsoleteIds = Object.keys(previousDueTimes).filter((id) => !(id in dueTimes));
     await Promise.all(obsoleteIds.map((id) => notifications.cancel(id)));

@@ -50,7 +50,7 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
   void invalidateKeys(queryClient, queryKeys.matchList, queryKeys.matchSummary);
 }
 
-export function cacheGroupSession(queryClient: QueryClient, session: GroupSession): void {
+function cacheGroupSession(queryClient: QueryClient, session: GroupSession): void {
   const currentSession = queryClient.getQueryData<GroupSession | null>(queryKeys.groupSession);
   // The end of a session that the user has already left or replaced changes nothing.
   if (session.state === 'ended' && session.id !== currentSession?.id) return;

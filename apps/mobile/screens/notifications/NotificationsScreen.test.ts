@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, pressButtons } from '@/test-support/app-driver';
+import { fillField, launchApp, openTab, pressButtons } from '@/test-support/app-driver';
 import { buildMeetup, buildNotification, buildPage } from '@/test-support/builders';
 import { device, server } from '@/test-support/canned-app';
 
@@ -28,6 +28,18 @@ test('a pressed push opens the screen that it is about', async () => {
   await screen.findByText(/No more dogs/);
 
   device.localNotifications.pressNotification(buildNotification('message', 'match-1'));
+
+  expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
+});
+
+test('a pressed push asks before it closes an edited form', async () => {
+  launchApp(device);
+  await openTab('Profile');
+  await pressButtons('Biscuit');
+  await fillField('Breed', 'Beagle');
+
+  device.localNotifications.pressNotification(buildNotification('message', 'match-1'));
+  await pressButtons('Discard');
 
   expect(await screen.findByLabelText('Message')).toBeOnTheScreen();
 });

@@ -39,7 +39,7 @@ export async function createMatch(first: Owner, second: Owner): Promise<string> 
   return match.id;
 }
 
-export async function proposeMeetup(
+async function proposeMeetup(
   { api, position }: Owner,
   matchId: string,
   parkName = PARK_NAME,

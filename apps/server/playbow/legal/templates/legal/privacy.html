@@ -23,7 +23,7 @@
   <h2>If you are an email contact</h2>
   <p>We store your name and address until you opt out or the owner removes you. After you opt out, we keep only a keyed hash of the address, so that nobody can invite it again.</p>
   <h2>Your choices</h2>
-  <p>In Settings you can export your data and delete your account. For any other request about your data, write to us. You can also complain to your data protection authority.</p>
+  <p>You can export your data in Settings, and delete your account in Profile. For any other request about your data, write to us. You can also complain to your data protection authority.</p>
   <h2>What remains after deletion</h2>
   {% include "legal/retained_data.html" %}
 </section>

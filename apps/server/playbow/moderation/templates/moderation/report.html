@@ -4,6 +4,7 @@
 {{ block.super }}
 <style>
   .evidence { clear: both; }
+  div.breadcrumbs a { text-decoration: underline; }
   .evidence .button { padding: 10px 15px; }
   .evidence .ban { background: var(--delete-button-bg); }
   .evidence td { overflow-wrap: anywhere; }
