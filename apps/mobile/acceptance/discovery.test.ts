@@ -95,6 +95,7 @@ test('a distance of 10 km shows the dog at 3 km and not the dog at 20 km', async
   await pressButtons('Filters');
   fireEvent(await screen.findByLabelText('Distance'), 'valueChange', 10);
   await pressButtons('Apply');
+  await waitFor(() => expect(screen.queryByText('Apply')).not.toBeOnTheScreen());
 
   expect(await findCard('Near')).toHaveTextContent(/3 km away/);
   await swipeCard('Near', 'Pass');

@@ -4,11 +4,12 @@ import { useStore } from 'zustand';
 
 import { useAdapters, usePreference, useSession, useSessionStatus } from '@/hooks/app/contexts';
 import { useSelectedDog } from '@/hooks/profile/use-profile';
-import { readData } from '@/lib/api/client';
-import { excludeSwipedCards, keepRenderedCardsFirst } from '@/lib/discovery/deck-order';
+import { excludeSwipedCards } from '@/lib/discovery/deck-order';
 import { queryKeys } from '@/lib/query/query-keys';
 import { appendRecentId } from '@/stores/preferences-store';
 import type { DeckCard, SwipeDirection } from '@/types/api';
+
+import { fetchDeck } from './fetch-deck';
 
 const REFILL_THRESHOLD = 12;
 
@@ -23,7 +24,8 @@ interface Deck {
 
 export function useDeck(sessionId?: string): Deck {
   const { generateUuid, playHaptic } = useAdapters();
-  const { api, outbox, preferencesStore } = useSession();
+  const session = useSession();
+  const { outbox, preferencesStore } = session;
   const selectedDogId = useSelectedDog().id;
   const swipedDogIds = usePreference('swipedDogIds');
   const isOffline = useSessionStatus('isOffline');
@@ -33,17 +35,7 @@ export function useDeck(sessionId?: string): Deck {
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: queryKeys.deck(selectedDogId, sessionId),
-    async queryFn({ client, queryKey }) {
-      const { results } = await readData(
-        api.GET('/deck', { params: { query: { selectedDogId, sessionId } } }),
-      );
-      const cachedCards = client.getQueryData<DeckCard[]>(queryKey) ?? [];
-      const currentCards = excludeSwipedCards(
-        cachedCards,
-        preferencesStore.getState().swipedDogIds,
-      );
-      return keepRenderedCardsFirst(results, currentCards);
-    },
+    queryFn: ({ queryKey }) => fetchDeck(session, queryKey, { selectedDogId, sessionId }),
   });
   const fetchedCards = data ?? [];
   const cards = excludeSwipedCards(fetchedCards, swipedDogIds);
@@ -57,9 +49,8 @@ export function useDeck(sessionId?: string): Deck {
 
   function getEmptyReason(): Deck['emptyReason'] {
     if (isOffline) return 'offline';
-    if (isFetching || hasQueuedSwipes) return data?.length === 0 ? 'exhausted' : 'loading';
-    if (error) return 'error';
-    return data ? 'exhausted' : 'loading';
+    if (error && !isFetching) return 'error';
+    return data?.length === 0 ? 'exhausted' : 'loading';
   }
 
   function recordSwipe(dogId: string, direction: SwipeDirection): void {

@@ -18,7 +18,7 @@ import {
   buildProfile,
   FILTER,
 } from '@/test-support/builders';
-import { device, NETWORK_ERROR_TEXT, server } from '@/test-support/canned-app';
+import { device, NETWORK_ERROR_TEXT, NOT_FOUND_ERROR, server } from '@/test-support/canned-app';
 
 function setDeck(...dogNames: string[]) {
   server.setResponse('get', '/deck', buildPage(...dogNames.map((name) => buildCard(name))));
@@ -88,12 +88,22 @@ describe('cards', () => {
     setDeck('Pepper', 'Mochi');
     launchApp(device);
     await findCard('Pepper');
-    setDeck('Pepper', 'Dot', 'Mochi');
+    setDeck('Dot', 'Mochi');
 
     await swipeCard('Pepper', 'Pass');
 
     await screen.findByText('Dot', { includeHiddenElements: true });
     expect(await findCard('Mochi')).toBeOnTheScreen();
+  });
+
+  test('a dog whose swipe the server refused returns to the deck', async () => {
+    setDeck('Pepper');
+    server.setError('post', '/swipes', 404, NOT_FOUND_ERROR);
+    launchApp(device);
+
+    await swipeCard('Pepper', 'Boop');
+
+    expect(await findCard('Pepper')).toBeOnTheScreen();
   });
 
   test('a swipe queued offline is sent after a restart', async () => {
