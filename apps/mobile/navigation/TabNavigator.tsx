@@ -40,6 +40,8 @@ export function TabNavigator(): ReactNode {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.textSecondary,
+        // The default size truncates "99+".
+        tabBarBadgeStyle: { fontSize: 11, paddingHorizontal: 3 },
         tabBarStyle: { backgroundColor: palette.cardBackground },
       }}
     >

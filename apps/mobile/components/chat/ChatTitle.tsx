@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,7 +6,7 @@ import { AvatarStack } from '@/components/ui/Avatar';
 import { useSession } from '@/hooks/app/contexts';
 import {
   formatDogNames,
-  formatNames,
+  formatOwnerNames,
   getOtherMembers,
   getPhotoUrl,
 } from '@/lib/matches/match-members';
@@ -18,9 +17,9 @@ import type { Match } from '@/types/api';
 const HEADER_BUTTONS_WIDTH = 150;
 
 export function ChatTitle({ match }: { match: Match }): ReactNode {
-  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const members = getOtherMembers(match, useSession().userId);
+  const ownerNames = formatOwnerNames(members);
 
   return (
     <View
@@ -33,9 +32,16 @@ export function ChatTitle({ match }: { match: Match }): ReactNode {
         <AppText variant="secondaryStrong" numberOfLines={1} allowFontScaling={false}>
           {formatDogNames(members)}
         </AppText>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1} allowFontScaling={false}>
-          {t('matches.withOwners', { names: formatNames(members) })}
-        </AppText>
+        {ownerNames !== '' && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            allowFontScaling={false}
+          >
+            {ownerNames}
+          </AppText>
+        )}
       </View>
     </View>
   );

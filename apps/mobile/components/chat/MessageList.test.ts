@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
-import { launchApp, openTab, pressButtons } from '@/test-support/app-driver';
+import { fillField, launchApp, openTab, pressButtons } from '@/test-support/app-driver';
 import { buildMessage, buildPage } from '@/test-support/builders';
 import { device, server } from '@/test-support/canned-app';
 
@@ -27,4 +28,16 @@ test('a new message renders only its own row', async () => {
   expect(getMessageProps().filter((props) => !previousProps.includes(props))).toMatchObject([
     { children: 'Message 6' },
   ]);
+});
+
+test('sending a message scrolls to it', async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  launchApp(device);
+  await openTab('Matches');
+  await pressButtons('Pepper');
+  await fillField('Message', 'Hello');
+
+  await pressButtons('Send');
+
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,7 +9,7 @@ import { NextPageStatus } from '@/components/ui/NextPageStatus';
 import { useSession } from '@/hooks/app/contexts';
 import { loadNextPage } from '@/hooks/app/use-paged-query';
 import { useMessagesQuery, useReadPosition } from '@/hooks/chat/use-messages';
-import { buildChatRows } from '@/lib/chat/build-chat-rows';
+import { buildChatRows, type ChatRow } from '@/lib/chat/build-chat-rows';
 import { space } from '@/theme/tokens';
 import type { Match } from '@/types/api';
 
@@ -22,11 +22,24 @@ export function MessageList({ match }: { match: Match }): ReactNode {
   const messagesQuery = useMessagesQuery(match.id);
   const messages = messagesQuery.data ?? [];
   useReadPosition(match.id, messages);
+  const rows = buildChatRows({ match, userId, messages, outboxItems });
+
+  const listRef = useRef<FlatList<ChatRow>>(null);
+  const newestQueuedId = rows.find((row) => row.isQueued)?.clientId;
+  useEffect(() => {
+    if (newestQueuedId) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [newestQueuedId]);
 
   return (
     <FlatList
+      ref={listRef}
       inverted
-      data={buildChatRows({ match, userId, messages, outboxItems })}
+      // A new message does not move the history while the user is reading it.
+      maintainVisibleContentPosition={{
+        minIndexForVisible: 0,
+        autoscrollToTopThreshold: space.xxl,
+      }}
+      data={rows}
       keyExtractor={(row) => `${row.senderId}:${row.clientId}`}
       renderItem={({ item }) => <MessageRow {...item} />}
       ListFooterComponent={<HistoryStart match={match} />}

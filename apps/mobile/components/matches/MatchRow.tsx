@@ -12,7 +12,7 @@ import { appendUnreadCount } from '@/lib/i18n/format-count';
 import { formatTimestamp } from '@/lib/i18n/format-time';
 import {
   formatDogNames,
-  formatNames,
+  formatOwnerNames,
   getOtherMembers,
   getPhotoUrl,
 } from '@/lib/matches/match-members';
@@ -24,7 +24,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
   const navigation = useStackNavigation();
   const members = getOtherMembers(match, useSession().userId);
   const dogNames = formatDogNames(members);
-  const ownerNames = t('matches.withOwners', { names: formatNames(members) });
+  const ownerNames = formatOwnerNames(members);
   const preview = match.lastMessage?.body ?? t('matches.sayHello');
   const timestamp = formatTimestamp(match.lastMessage?.sentAt ?? match.createdAt);
   const isUnread = match.unreadCount > 0;
@@ -48,9 +48,11 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
             {timestamp}
           </AppText>
         </View>
-        <AppText variant="small" color="textSecondary" numberOfLines={1}>
-          {ownerNames}
-        </AppText>
+        {ownerNames !== '' && (
+          <AppText variant="small" color="textSecondary" numberOfLines={1}>
+            {ownerNames}
+          </AppText>
+        )}
         <View style={styles.line}>
           <AppText
             variant={isUnread ? 'secondaryStrong' : 'secondary'}

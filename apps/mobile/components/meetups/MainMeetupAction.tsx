@@ -7,7 +7,7 @@ import { useSessionStatus } from '@/hooks/app/contexts';
 import { useCheckIn, useConfirmSafety } from '@/hooks/meetups/use-safety-actions';
 import { formatDayAndTime } from '@/lib/i18n/format-time';
 import {
-  canConfirmSafety,
+  needsSafetyConfirmation,
   canRespond,
   isArrivalPending,
   isSafetyWindowOpen,
@@ -45,7 +45,7 @@ export function MainMeetupAction({ meetup, now }: { meetup: Meetup; now: number 
           onPress={checkIn.run}
         />
       )}
-      {canConfirmSafety(meetup, now) && (
+      {needsSafetyConfirmation(meetup, now) && (
         <Button
           variant={showsCheckIn ? 'secondary' : 'success'}
           shape="pill"

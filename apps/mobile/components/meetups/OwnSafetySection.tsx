@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { usePermission } from '@/hooks/app/use-permission';
-import { useAlertContacts } from '@/hooks/meetups/use-safety-actions';
+import { useAlertContacts, useConfirmSafety } from '@/hooks/meetups/use-safety-actions';
 import { formatTime } from '@/lib/i18n/format-time';
 import { canUseDepartureTimer, isSafetyWindowOpen } from '@/lib/meetups/meetup-actions';
 import type { Meetup, OwnSafety } from '@/types/api';
@@ -21,6 +21,7 @@ interface OwnSafetySectionProps {
 export function OwnSafetySection({ meetup, safety, now }: OwnSafetySectionProps): ReactNode {
   const { t } = useTranslation();
   const alertContacts = useAlertContacts(meetup);
+  const confirmSafety = useConfirmSafety(meetup);
   const notificationPermission = usePermission('localNotifications');
   const hasPendingPrompt = safety.checkInDueAt !== null || safety.departureDueAt !== null;
 
@@ -37,6 +38,18 @@ export function OwnSafetySection({ meetup, safety, now }: OwnSafetySectionProps)
       {canUseDepartureTimer(meetup, now) && (
         <DepartureTimer meetup={meetup} dueAt={safety.departureDueAt} />
       )}
+      {/* Not pinned where "I've arrived" was, so that a double tap cannot end the check-in. */}
+      {safety.state === 'arrived' &&
+        safety.departureDueAt === null &&
+        isSafetyWindowOpen(meetup, now) && (
+          <Row
+            kind="action"
+            icon="home"
+            title={t('meetup.homeSafe')}
+            isPending={confirmSafety.isPending}
+            onPress={confirmSafety.run}
+          />
+        )}
       {hasPendingPrompt && notificationPermission.state !== 'granted' && (
         <Row
           kind="action"

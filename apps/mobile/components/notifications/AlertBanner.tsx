@@ -9,8 +9,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Surface } from '@/components/ui/Surface';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAnnouncement } from '@/hooks/app/use-announcement';
+import { useMeetupQuery } from '@/hooks/meetups/use-meetups';
 import { useDismissAlert } from '@/hooks/notifications/use-notifications';
 import { useOpenNotification } from '@/hooks/notifications/use-open-notification';
+import { isAlertResolved } from '@/lib/meetups/meetup-actions';
 import { cornerRadius, space } from '@/theme/tokens';
 import type { Schemas } from '@/types/api';
 
@@ -19,20 +21,22 @@ export function AlertBanner({ alert }: { alert: Schemas['Notification'] }): Reac
   const insets = useSafeAreaInsets();
   const openNotification = useOpenNotification();
   const dismissAlert = useDismissAlert();
+  const { data: meetup } = useMeetupQuery(alert.targetId);
+  const isResolved = meetup !== undefined && isAlertResolved(meetup, alert.createdAt);
   useAnnouncement(alert.title);
 
   return (
     <Surface
       role="alert"
-      color="dangerFill"
+      color={isResolved ? 'successFill' : 'dangerFill'}
       style={[styles.banner, { marginTop: insets.top + space.xs }]}
     >
       <Touchable onPress={() => openNotification(alert)} style={styles.content}>
-        <Icon name="warning" color="textOnFill" />
+        <Icon name={isResolved ? 'shield-checkmark' : 'warning'} color="textOnFill" />
         <View style={styles.text}>
           <CompactText>
             <AppText variant="secondaryStrong" color="textOnFill" numberOfLines={3}>
-              {alert.title}
+              {isResolved ? t('notifications.resolvedAlert', { title: alert.title }) : alert.title}
             </AppText>
             <AppText variant="small" color="textOnFill" numberOfLines={1}>
               {t('notifications.openAlert')}

@@ -14,6 +14,12 @@ export function formatDogNames(members: MatchMember[]): string {
   return formatNames(members.map((member) => member.dog ?? member));
 }
 
+/** Names the owners whom `formatDogNames` does not. Empty if there are none. */
+export function formatOwnerNames(members: MatchMember[]): string {
+  const names = formatNames(members.filter((member) => member.dog !== null));
+  return names && i18n.t('matches.withOwners', { names });
+}
+
 export function getPhotoUrl(member: MatchMember): string {
   return (member.dog ?? member).photoUrl;
 }

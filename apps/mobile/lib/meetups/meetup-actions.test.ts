@@ -1,6 +1,7 @@
 import {
   buildMeetup,
   buildMeetupAfterArrival,
+  buildOwnSafety,
   buildProposal,
   getTimeFromNow,
 } from '@/test-support/builders';
@@ -9,6 +10,8 @@ import {
   canCancel,
   canRespond,
   canUseDepartureTimer,
+  hasMainAction,
+  isAlertResolved,
   isArrivalPending,
   isSafetyWindowOpen,
 } from './meetup-actions';
@@ -41,4 +44,14 @@ test('a running departure timer stays available after a cancellation', () => {
   const meetupWithTimer = buildMeetupAfterArrival({ departureDueAt: getTimeFromNow(60) });
 
   expect(canUseDepartureTimer({ ...meetupWithTimer, status: 'cancelled' }, Date.now())).toBe(true);
+});
+
+test('a meetup cached before an alert does not resolve it', () => {
+  const watchedAttendees = [buildOwnSafety({ state: 'arrived', updatedAt: getTimeFromNow(-60) })];
+
+  expect(isAlertResolved({ ...meetup, watchedAttendees }, getTimeFromNow(0))).toBe(false);
+});
+
+test('no pinned button replaces "I\'ve arrived" after the check-in', () => {
+  expect(hasMainAction(buildMeetupAfterArrival(), Date.now())).toBe(false);
 });

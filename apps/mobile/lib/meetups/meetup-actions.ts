@@ -50,14 +50,25 @@ export function canUseDepartureTimer(meetup: Meetup, now: number): boolean {
   return ownSafety.state !== 'safe' && !isArrivalPending(meetup, now);
 }
 
-export function canConfirmSafety(meetup: Meetup, now: number): boolean {
+/** Whether an alert or a deadline is waiting for "I'm safe". */
+export function needsSafetyConfirmation(meetup: Meetup, now: number): boolean {
   const { ownSafety } = meetup;
   if (ownSafety === null || !isSafetyWindowOpen(meetup, now)) return false;
-  if (ownSafety.hasOpenAlert || ownSafety.state === 'arrived') return true;
+  if (ownSafety.hasOpenAlert) return true;
   const hasDeadline = ownSafety.checkInDueAt !== null || ownSafety.departureDueAt !== null;
   return hasDeadline && !isArrivalPending(meetup, now);
 }
 
 export function hasMainAction(meetup: Meetup, now: number): boolean {
-  return canRespond(meetup, now) || isArrivalPending(meetup, now) || canConfirmSafety(meetup, now);
+  return (
+    canRespond(meetup, now) || isArrivalPending(meetup, now) || needsSafetyConfirmation(meetup, now)
+  );
+}
+
+/** False for a cached `meetup` from before `alertedAt`, which has no open alert either. */
+export function isAlertResolved({ watchedAttendees }: Meetup, alertedAt: string): boolean {
+  const hasLaterUpdate = watchedAttendees.some(
+    ({ updatedAt }) => updatedAt !== null && Date.parse(updatedAt) > Date.parse(alertedAt),
+  );
+  return hasLaterUpdate && watchedAttendees.every(({ hasOpenAlert }) => !hasOpenAlert);
 }

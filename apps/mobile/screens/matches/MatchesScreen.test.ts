@@ -39,6 +39,15 @@ test('a row has the last message and the unread count', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a deleted member is named once', async () => {
+  const members = [buildMember('Deleted user', '', { dog: null, isDeleted: true })];
+  server.setResponse('get', '/matches', buildPage(buildMatch({ members })));
+
+  await openMatches();
+
+  expect(await screen.findAllByText(/Deleted user/)).toHaveLength(1);
+});
+
 test('the tab has the total unread count', async () => {
   server.setResponse('get', '/matches/summary', { unreadCount: 7, unseenMatches: [] });
 

@@ -107,14 +107,20 @@ describe('home safe', () => {
     });
   });
 
-  test('"I\'m home safe" marks the owner as safe', async () => {
-    server.setResponse('post', '/meetups/{id}/safe', buildMeetupAfterArrival({ state: 'safe' }));
-    await openMeetup(buildMeetupAfterArrival({ departureDueAt: getTimeFromNow(10) }));
+  test.each([
+    ['with', getTimeFromNow(60)],
+    ['without', null],
+  ])(
+    '"I\'m home safe" marks the owner as safe, %s a timer',
+    async (_description, departureDueAt) => {
+      server.setResponse('post', '/meetups/{id}/safe', buildMeetupAfterArrival({ state: 'safe' }));
+      await openMeetup(buildMeetupAfterArrival({ departureDueAt }));
 
-    await pressButtons("I'm home safe");
+      await pressButtons("I'm home safe");
 
-    expect(await screen.findByText('Safe')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('Safe')).toBeOnTheScreen();
+    },
+  );
 
   test('"Alert my contacts now" reports that the contacts were alerted', async () => {
     server.setResponse(

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, launchApp, openTab, pressButtons } from '@/test-support/app-driver';
-import { buildMeetup, buildNotification, buildPage } from '@/test-support/builders';
+import {
+  buildMeetup,
+  buildNotification,
+  buildOwnSafety,
+  buildPage,
+  getTimeFromNow,
+} from '@/test-support/builders';
 import { device, server } from '@/test-support/canned-app';
 
 const ALERT = buildNotification('check_in_missed', 'meetup-1');
@@ -68,6 +74,16 @@ describe('an alert whose push never arrived', () => {
 
     await screen.findByText("Who's going");
     expect(screen.getByText(ALERT.title)).toBeOnTheScreen();
+  });
+
+  test('it says so once the attendee is safe', async () => {
+    const watchedAttendees = [buildOwnSafety({ state: 'safe', updatedAt: getTimeFromNow(1) })];
+    const meetup = buildMeetup(0, { watchedAttendees });
+    server.setResponse('get', '/meetups/{id}', meetup);
+
+    await server.emitEvent('meetup:update', meetup);
+
+    expect(await screen.findByText(/^Safe now/)).toBeOnTheScreen();
   });
 
   test('it disappears when dismissed', async () => {
