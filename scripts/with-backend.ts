@@ -2,7 +2,8 @@
  * Runs a command against a real, isolated backend with its own database, Redis keys and ports.
  *
  * Usage: tsx scripts/with-backend.ts COMMAND [ARGUMENTS]
- * The command receives API_URL, INBOX_URL, a free PREVIEW_PORT, and the variables of manage.py.
+ * The command receives API_URL, INBOX_URL, a temporary DATA_DIRECTORY, a free PREVIEW_PORT, and
+ * the variables of manage.py.
  */
 import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
@@ -48,6 +49,7 @@ try {
       ...buildServerEnv(backend),
       API_URL: getApiUrl(backend),
       INBOX_URL: getInboxUrl(backend),
+      DATA_DIRECTORY: backend.dataDirectory,
       PREVIEW_PORT: String(await getPort()),
     },
     stdio: 'inherit',

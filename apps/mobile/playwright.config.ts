@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 
 import { defineConfig } from '@playwright/test';
 
-import { API_URL } from './test-support/server/backend-urls';
+import { API_URL } from './test-support/server/backend-settings';
 
 const previewUrl = `http://localhost:${process.env.PREVIEW_PORT}`;
 

@@ -7,6 +7,7 @@ import { createSafetyPrompts, type SafetyPrompts } from '@/lib/push/safety-promp
 import { cacheMessage, invalidateMatches, subscribeCacheToEvents } from '@/lib/query/cache-updates';
 import { persistCache } from '@/lib/query/persist-cache';
 import { createQueryClient } from '@/lib/query/query-client';
+import { createOfflineDetector } from '@/lib/realtime/offline-detector';
 import { createServerConnection, type ServerConnection } from '@/lib/server-connection';
 import { createUserStorage } from '@/lib/storage/user-storage';
 import type { TokenPair } from '@/types/api';
@@ -61,8 +62,8 @@ export async function openSession(adapters: Adapters, options: SessionOptions): 
     },
   });
   subscribeCacheToEvents(queryClient, connection.realtime);
-  connection.realtime.onConnectionChange((isConnected) =>
-    statusStore.setState({ isOffline: !isConnected }),
+  connection.realtime.onConnectionChange(
+    createOfflineDetector((isOffline) => statusStore.setState({ isOffline })),
   );
 
   const stopWatchingNetwork = adapters.networkSignal.subscribe((hasNetwork) => {

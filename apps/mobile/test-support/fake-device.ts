@@ -12,7 +12,7 @@ import type { Adapters, Fetch, LocationAdapter } from '@/lib/adapters';
 import { TOKENS_KEY } from '@/lib/storage/token-storage';
 import type { Coordinates, TokenPair } from '@/types/api';
 
-import { API_URL } from './server/backend-urls';
+import { API_URL } from './server/backend-settings';
 import { readPhoto } from './server/owners';
 
 interface DeviceOptions {

@@ -9,6 +9,7 @@ import { SectionNote } from '@/components/ui/Section';
 import { Separator } from '@/components/ui/Separator';
 import { Spinner } from '@/components/ui/Spinner';
 import { useSession, useSessionStatus } from '@/hooks/app/contexts';
+import { usePermission } from '@/hooks/app/use-permission';
 import { useRefresh } from '@/hooks/app/use-refresh';
 import { useStackNavigation } from '@/hooks/app/use-stack-navigation';
 import { useLiveSessionsQuery, useParksQuery } from '@/hooks/live/use-live-sessions';
@@ -30,6 +31,7 @@ export function LivePanel({ sessions, selectedVenue, onClearVenue }: LivePanelPr
   const navigation = useStackNavigation();
   const { userId } = useSession();
   const isOffline = useSessionStatus('isOffline');
+  const notificationPermission = usePermission('localNotifications');
   const sessionsQuery = useLiveSessionsQuery();
   const parksQuery = useParksQuery();
   const refreshProps = useRefresh(() =>
@@ -47,6 +49,13 @@ export function LivePanel({ sessions, selectedVenue, onClearVenue }: LivePanelPr
           {selectedVenue?.parkName ?? t('live.outNow')}
         </AppText>
         {sessionsQuery.isPending && <Spinner />}
+        {notificationPermission.state === 'undetermined' && (
+          <IconButton
+            icon="notifications-outline"
+            label={t('live.enableNotifications')}
+            onPress={notificationPermission.requestOnce}
+          />
+        )}
         {selectedVenue && (
           <IconButton
             icon="close-circle"

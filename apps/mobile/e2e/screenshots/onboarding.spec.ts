@@ -2,11 +2,11 @@ import { choosePhoto, fillField, goBack, openTab, pressButtons } from '@/e2e/sup
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { test } from '@/e2e/support/fixtures';
 import { waitForSignInCode } from '@/test-support/server/inbox';
-import { createOwner, generatePosition } from '@/test-support/server/owners';
+import { createOwner, reservePosition } from '@/test-support/server/owners';
 
 test('sign-in and onboarding', async ({ openApp }) => {
   const email = 'robin@example.com';
-  const page = await openApp({ position: generatePosition() });
+  const page = await openApp({ position: reservePosition() });
   await captureScreen(page, 'sign-in', 'Continue with Apple');
   await fillField(page, 'Email', email);
   await pressButtons(page, 'Email me a code');

@@ -2,7 +2,7 @@ import { pressButtons } from '@/e2e/support/actions';
 import { captureScreen } from '@/e2e/support/capture-screen';
 import { test } from '@/e2e/support/fixtures';
 import { openReportQueue } from '@/e2e/support/management';
-import { API_URL } from '@/test-support/server/backend-urls';
+import { API_URL } from '@/test-support/server/backend-settings';
 import { waitForContactLink, waitForMissedCheckInLink } from '@/test-support/server/inbox';
 import {
   advanceTime,

@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 
 import type { Page } from '@playwright/test';
 
-import { API_URL } from '@/test-support/server/backend-urls';
+import { API_URL } from '@/test-support/server/backend-settings';
 
 /** Runs a manage.py command, and returns what it printed. */
 export async function runManagementCommand(args: string[]): Promise<string> {

@@ -31,6 +31,17 @@ beforeEach(() => {
   server.setResponse('post', '/live-sessions', buildLiveSession('Ana', 'Biscuit'));
 });
 
+test('the map offers the notification permission until it is answered', async () => {
+  device.localNotifications.setPermission('undetermined');
+  await openLiveMap();
+
+  await pressButtons('Tell me when dogs head out');
+
+  await waitFor(() =>
+    expect(screen.queryByLabelText('Tell me when dogs head out')).not.toBeOnTheScreen(),
+  );
+});
+
 describe('other owners', () => {
   beforeEach(async () => {
     server.setResponse('get', '/live-sessions', buildPage(buildLiveSession('Ben', 'Pepper')));

@@ -1,4 +1,4 @@
-import { INBOX_URL } from './backend-urls';
+import { INBOX_URL } from './backend-settings';
 import { waitUntil } from './wait-until';
 
 /** Returns the text of each email that the SMTP server has received for `address`, oldest first. */

@@ -1,5 +1,6 @@
 /** Creates accounts on a real server, through its public API. */
 import { randomInt, randomUUID } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -8,7 +9,7 @@ import { type ApiClient, createApiClient, readData } from '@/lib/api/client';
 import { createTransport } from '@/lib/api/transport';
 import type { Coordinates, TokenPair } from '@/types/api';
 
-import { API_URL } from './backend-urls';
+import { API_URL, DATA_DIRECTORY } from './backend-settings';
 import { waitForSignInCode } from './inbox';
 
 export const PHOTO_PATH = path.join(__dirname, 'photo.jpg');
@@ -29,9 +30,12 @@ export function generateEmail(): string {
   return `${randomUUID()}@example.com`;
 }
 
-/** Returns one of 14,400 points that lie 100 km apart, so that parallel tests do not meet. */
-export function generatePosition(): Coordinates {
-  return { lat: randomInt(-20, 20), lng: randomInt(-180, 180) };
+/** Returns a position at least 100 km from that of every other test, in any test process. */
+export function reservePosition(): Coordinates {
+  const [lat, lng] = [randomInt(-20, 20), randomInt(-180, 180)];
+  const markerPath = path.join(DATA_DIRECTORY, 'positions', `${lat},${lng}`);
+  const isUnused = mkdirSync(markerPath, { recursive: true }) !== undefined;
+  return isUnused ? { lat, lng } : reservePosition();
 }
 
 export async function readPhoto(): Promise<Blob> {
@@ -63,7 +67,7 @@ export async function addDog({ api }: Pick<Account, 'api'>, name: string): Promi
 export async function createOwner(
   name: string,
   dogName: string,
-  position = generatePosition(),
+  position = reservePosition(),
 ): Promise<Owner> {
   const account = await signIn(generateEmail());
   const { api, tokens } = account;

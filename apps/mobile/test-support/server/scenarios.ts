@@ -7,7 +7,7 @@ import { readData } from '@/lib/api/client';
 import { createTransport } from '@/lib/api/transport';
 import type { Match } from '@/types/api';
 
-import { API_URL } from './backend-urls';
+import { API_URL } from './backend-settings';
 import { type Account, createOwner, type Owner } from './owners';
 
 export const MEETUP_LEAD_MINUTES = 60;
