@@ -414,7 +414,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedEmailContactList'
+                $ref: '#/components/schemas/EmailContactList'
           description: ''
         default:
           description: The request was refused or failed.
@@ -1653,7 +1653,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: '#/components/schemas/PaginatedOwnerSummaryList'
+                $ref: '#/components/schemas/OwnerSummaryList'
           description: ''
         default:
           description: The request was refused or failed.
@@ -2278,6 +2278,15 @@ components:
       required:
       - email
       - name
+    EmailContactList:
+      type: object
+      required:
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/EmailContact'
     EmailStartRequest:
       type: object
       properties:
@@ -2951,6 +2960,15 @@ components:
       - id
       - name
       - photoUrl
+    OwnerSummaryList:
+      type: object
+      required:
+      - results
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/OwnerSummary'
     PaginatedBlockList:
       type: object
       required:
@@ -2964,15 +2982,6 @@ components:
         next:
           type: string
           nullable: true
-    PaginatedEmailContactList:
-      type: object
-      required:
-      - results
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/EmailContact'
     PaginatedMatchList:
       type: object
       required:

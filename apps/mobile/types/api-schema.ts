@@ -1138,6 +1138,9 @@ export interface components {
       /** Format: email */
       email: string;
     };
+    EmailContactList: {
+      results: components['schemas']['EmailContact'][];
+    };
     EmailStartRequest: {
       /** Format: email */
       email: string;
@@ -1392,12 +1395,12 @@ export interface components {
       /** @enum {string} */
       accountType: 'owner' | 'walker' | 'rescue';
     };
+    OwnerSummaryList: {
+      results: components['schemas']['OwnerSummary'][];
+    };
     PaginatedBlockList: {
       results: components['schemas']['Block'][];
       next: string | null;
-    };
-    PaginatedEmailContactList: {
-      results: components['schemas']['EmailContact'][];
     };
     PaginatedMatchList: {
       results: components['schemas']['Match'][];
@@ -2130,7 +2133,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          'application/json': components['schemas']['PaginatedEmailContactList'];
+          'application/json': components['schemas']['EmailContactList'];
         };
       };
       /** @description The request was refused or failed. */
@@ -3676,7 +3679,7 @@ export interface operations {
           [name: string]: unknown;
         };
         content: {
-          'application/json': components['schemas']['PaginatedOwnerSummaryList'];
+          'application/json': components['schemas']['OwnerSummaryList'];
         };
       };
       /** @description The request was refused or failed. */

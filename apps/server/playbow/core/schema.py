@@ -10,6 +10,7 @@ from rest_framework.views import APIView
 
 from playbow.core.error_responses import ErrorSerializer
 from playbow.core.events import SocketEvent
+from playbow.core.pagination import SinglePagePagination
 
 ERROR_RESPONSE = {
     "description": "The request was refused or failed.",
@@ -28,6 +29,12 @@ class ErrorAwareSchema(AutoSchema):
             self.resolve_serializer(ErrorSerializer, "response")
             operation["responses"]["default"] = ERROR_RESPONSE
         return operation
+
+    def get_paginated_name(self, serializer_name: str) -> str:
+        """Name a single-page list apart from a cursor-paged list of the same serializer."""
+        if getattr(self.view, "pagination_class", None) is SinglePagePagination:
+            return f"{serializer_name}List"
+        return super().get_paginated_name(serializer_name)
 
 
 def add_event_components(
