@@ -2,9 +2,14 @@ from collections.abc import Iterable
 from typing import Any
 from urllib.parse import parse_qs, urlsplit
 
+from django.core.exceptions import ValidationError
+from django.db import DataError
+from django.db.models import QuerySet
 from rest_framework import pagination
+from rest_framework.exceptions import NotFound
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.views import APIView
 
 
 class SinglePagePagination(pagination.BasePagination):
@@ -27,6 +32,17 @@ class CursorPagination(pagination.CursorPagination):
 
     page_size = 30
     ordering = "-created_at"
+
+    def paginate_queryset(
+        self, queryset: QuerySet[Any], request: Request, view: APIView | None = None
+    ) -> list[Any] | None:
+        try:
+            return super().paginate_queryset(queryset, request, view)
+        except (DataError, ValidationError, ValueError) as error:
+            # DRF validates a cursor's encoding, but not the column value that it holds.
+            if self.cursor_query_param not in request.query_params:
+                raise
+            raise NotFound from error
 
     def get_paginated_response(self, data: object) -> Response:
         next_url = self.get_next_link()
