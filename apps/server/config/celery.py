@@ -1,9 +1,11 @@
 """The Celery application and its periodic schedule."""
 
+import logging.config
 import os
 from datetime import timedelta
 
-from celery import Celery
+from celery import Celery, signals
+from django.conf import settings
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
@@ -33,3 +35,9 @@ app.conf.beat_schedule = {
     }
     for task_name, interval in TASK_INTERVALS.items()
 }
+
+
+@signals.setup_logging.connect
+def configure_logging(**kwargs: object) -> None:
+    """Use Django's logging configuration. Celery's own handlers would log task arguments."""
+    logging.config.dictConfig(settings.LOGGING)

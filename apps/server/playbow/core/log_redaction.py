@@ -1,0 +1,72 @@
+"""Keeps tokens, codes, messages and locations out of the logs.
+
+Exception messages quote data: PostgreSQL reports the failing row, and an SMTP server the address.
+Libraries log request paths and task arguments.
+"""
+
+import copy
+import logging
+import traceback
+from collections.abc import Mapping
+
+REDACTED = "[redacted]"
+# These loggers pass no user data as arguments.
+TRUSTED_LOGGER_PREFIXES = ("playbow.", "psycopg.pool")
+# Celery logs a task's name, id and outcome under these keys.
+TRUSTED_ARGUMENT_KEYS = ("name", "id", "description")
+
+
+class RedactingFormatter(logging.Formatter):
+    """Omits exception messages, and the arguments of libraries' log messages."""
+
+    def format(self, record: logging.LogRecord) -> str:
+        redacted_record = copy.copy(record)
+        redacted_record.exc_info = redacted_record.exc_text = None
+        if record.name == "django.request":
+            redacted_record.msg, redacted_record.args = describe_failed_request(record), None
+        elif not record.name.startswith(TRUSTED_LOGGER_PREFIXES):
+            redact_message(redacted_record)
+        text = super().format(redacted_record)
+        if record.exc_info and record.exc_info[1]:
+            text += "\n" + format_exception_chain(record.exc_info[1])
+        return text
+
+
+def redact_message(record: logging.LogRecord) -> None:
+    if isinstance(record.args, Mapping):
+        record.args = {
+            key: value if key in TRUSTED_ARGUMENT_KEYS else redact_argument(value)
+            for key, value in record.args.items()
+        }
+    elif record.args:
+        record.args = tuple(map(redact_argument, record.args))
+    # asyncio and Daphne append preformatted exceptions as further lines.
+    record.msg, record.args = record.getMessage().strip().partition("\n")[0], None
+
+
+def redact_argument(value: object) -> object:
+    if isinstance(value, BaseException):
+        return type(value).__name__
+    # Counts and durations, which %d and %f require as numbers.
+    return value if isinstance(value, int | float) else REDACTED
+
+
+def describe_failed_request(record: logging.LogRecord) -> str:
+    """Name the request by its URL pattern. Unlike the path, it holds no token."""
+    resolver_match = getattr(vars(record).get("request"), "resolver_match", None)
+    route = resolver_match.route if resolver_match else None
+    return f"A request failed with status={vars(record).get('status_code')}, route={route}."
+
+
+def format_exception_chain(error: BaseException | None) -> str:
+    chain: list[BaseException] = []
+    while error is not None and error not in chain:
+        chain.append(error)
+        error = error.__cause__ or error.__context__
+    return "\n".join(map(format_exception, reversed(chain)))
+
+
+def format_exception(error: BaseException) -> str:
+    frames = "".join(traceback.format_tb(error.__traceback__))
+    type_name = f"{type(error).__module__}.{type(error).__qualname__}"
+    return f"Traceback (most recent call last):\n{frames}{type_name}"
