@@ -24,7 +24,9 @@ from playbow.accounts.socket_dispatch import (
     run_hooks,
 )
 from playbow.core.concurrency import run_in_socket_thread
-from playbow.core.events import get_channel_name, get_device_room, get_user_room
+from playbow.core.event_channel import EventSubscriber
+from playbow.core.events import get_device_room, get_user_room
+from playbow.core.socket_packets import ValidatedPacket
 
 logger = logging.getLogger(__name__)
 
@@ -45,15 +47,13 @@ class SocketGateway:
         self.connect_hooks = connect_hooks
         self.disconnect_hooks = disconnect_hooks
         self.revocation_task: asyncio.Task[None] | None = None
+        self.recovery_task: asyncio.Task[None] | None = None
+        self.subscriber = EventSubscriber(on_recovery=self.handle_redis_recovery)
         self.server = socketio.AsyncServer(
             async_mode="asgi",
-            client_manager=socketio.AsyncRedisManager(
-                settings.REDIS_URL,
-                channel=get_channel_name(),
-                # A read timeout would resubscribe an idle listener and lose events meanwhile.
-                redis_options={"socket_timeout": None, "socket_keepalive": True},
-            ),
+            client_manager=self.subscriber,
             transports=["websocket"],
+            serializer=ValidatedPacket,
             # Handles one socket's events in the order in which they were sent.
             async_handlers=False,
             # The token authenticates, and the Origin header of a phone carries no information.
@@ -71,6 +71,8 @@ class SocketGateway:
             socket_error = build_socket_error(error)
             raise SocketRefusedError(socket_error["message"], socket_error) from error
 
+        # The first connection starts the subscriber, which must precede the hooks' events.
+        await self.subscriber.first_attempt_finished.wait()
         await self.server.save_session(sid, {"device_session": device_session})
         await self.server.enter_room(sid, get_user_room(device_session.user_id))
         await self.server.enter_room(sid, get_device_room(device_session.id))
@@ -92,6 +94,10 @@ class SocketGateway:
             payload=arguments[0] if arguments else None,
         )
 
+    def handle_redis_recovery(self) -> None:
+        """Disconnect every socket. An app that reconnects fetches whatever it has missed."""
+        self.recovery_task = asyncio.create_task(self.disconnect_sockets(room=None))
+
     async def poll_revocations(self) -> None:
         """Disconnect revoked sessions. It reads PostgreSQL, so it works in a Redis outage too."""
         last_poll_time = timezone.now()
@@ -105,9 +111,12 @@ class SocketGateway:
 
     async def disconnect_revoked_sockets(self, since: datetime) -> None:
         for session_id in await run_in_socket_thread(get_revoked_session_ids, since):
-            room = get_device_room(session_id)
-            for sid, _ in list(self.server.manager.get_participants("/", room)):
-                await self.server.disconnect(sid, ignore_queue=True)
+            await self.disconnect_sockets(room=get_device_room(session_id))
+
+    async def disconnect_sockets(self, *, room: str | None) -> None:
+        """Disconnect this process's sockets in `room`, or all of them if `room` is None."""
+        for sid, _ in list(self.server.manager.get_participants("/", room)):
+            await self.server.disconnect(sid, ignore_queue=True)
 
 
 def authenticate_handshake(environ: dict[str, Any], auth: object) -> DeviceSession:
