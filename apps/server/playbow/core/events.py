@@ -5,11 +5,10 @@ from functools import cache
 from typing import Any, ClassVar
 from uuid import UUID
 
-import socketio
-from django.conf import settings
 from djangorestframework_camel_case.util import camelize
 from rest_framework.serializers import Serializer
 
+from playbow.core.event_channel import EventPublisher
 from playbow.core.transactions import call_on_commit
 
 
@@ -46,16 +45,6 @@ def get_device_room(device_session_id: UUID) -> str:
     return f"device:{device_session_id}"
 
 
-def get_channel_name() -> str:
-    # Redis pub/sub ignores the database number, so the channel name needs the key prefix.
-    return f"{settings.REDIS_KEY_PREFIX}:socketio"
-
-
 @cache
-def get_publisher() -> socketio.RedisManager:
-    return socketio.RedisManager(
-        settings.REDIS_URL,
-        channel=get_channel_name(),
-        write_only=True,
-        redis_options=settings.REDIS_TIMEOUT_OPTIONS,
-    )
+def get_publisher() -> EventPublisher:
+    return EventPublisher()

@@ -4,6 +4,7 @@ from uuid import UUID
 from celery import Task, shared_task
 from django.db import DatabaseError
 from django.utils import timezone
+from redis import RedisError
 
 from playbow.notifications.email_delivery import send_next_queued_email
 from playbow.notifications.models import Notification, QueuedEmail
@@ -14,7 +15,10 @@ NOTIFICATION_RETENTION = timedelta(days=30)
 
 
 @shared_task(
-    bind=True, autoretry_for=(DatabaseError,), max_retries=MAX_PUSH_RETRIES, default_retry_delay=5
+    bind=True,
+    autoretry_for=(DatabaseError, RedisError),
+    max_retries=MAX_PUSH_RETRIES,
+    default_retry_delay=5,
 )
 def deliver_push(task: "Task[..., None]", user_ids: list[UUID], payload: PushPayload) -> None:
     failed_user_ids = get_push_sender().send_batch(user_ids, payload)
