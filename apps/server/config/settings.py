@@ -107,6 +107,8 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
     "max_size": HTTP_CONCURRENCY + SOCKET_THREAD_COUNT,
     "timeout": 5,
+    # Bounds the backoff between attempts, which would otherwise grow to minutes in an outage.
+    "reconnect_timeout": 5,
 }
 
 # Redis and Celery
