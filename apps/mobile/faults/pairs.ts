@@ -1,0 +1,43 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { readData } from '@/lib/api/client';
+import type { Meetup } from '@/types/api';
+
+import { createPhone, type Phone, sendSwipe } from './phone';
+import type { Stack } from './stack';
+import { waitUntil } from './wait-until';
+
+/** Two matched owners, whose phones are connected to different Daphne processes. */
+export interface Pair {
+  /** Never checks in, so each meetup raises an alert. */
+  absentee: Phone;
+  /** Checks in at each meetup, and is the absentee's safety contact. */
+  contact: Phone;
+  matchId: string;
+  meetups: Meetup[];
+}
+
+export async function createPair(stack: Stack, index: number): Promise<Pair> {
+  const photo = new Blob([await readFile(path.join(import.meta.dirname, 'photo.jpg'))]);
+  const signUp = (role: string, apiUrl: string) =>
+    createPhone({ name: `${role}${index}`, apiUrl, inboxUrl: stack.inboxUrl, photo });
+  const [firstUrl, secondUrl] = stack.apiUrls;
+  const [absentee, contact] = await Promise.all([
+    signUp('absentee', index % 2 ? firstUrl : secondUrl),
+    signUp('contact', index % 2 ? secondUrl : firstUrl),
+  ]);
+
+  for (const dogId of contact.dogIds) await sendSwipe(absentee, dogId, 'boop');
+  for (const dogId of absentee.dogIds) await sendSwipe(contact, dogId, 'boop');
+  const match = await waitUntil(
+    `pair ${index} has matched`,
+    async () => (await readData(contact.api.GET('/matches'))).results[0],
+  );
+  await absentee.api.POST('/safety-contacts', { body: { contactId: contact.tokens.userId } });
+  return { absentee, contact, matchId: match.id, meetups: [] };
+}
+
+export function getPhones(pair: Pair): Phone[] {
+  return [pair.absentee, pair.contact];
+}
