@@ -211,20 +211,27 @@ MEDIA_URL: str = env.str("MEDIA_URL", default=f"{PUBLIC_URL}/media/")
 STATIC_ROOT: str = env.str("STATIC_ROOT", default=str(BASE_DIR / ".output" / "static"))
 STATIC_URL = "/static/"
 
-S3_BUCKET: str = env.str("S3_BUCKET", default="")
-S3_STORAGE = {
-    "BACKEND": "storages.backends.s3.S3Storage",
-    "OPTIONS": {
-        "bucket_name": S3_BUCKET,
-        "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
-        "object_parameters": {"CacheControl": "public, max-age=31536000, immutable"},
-    },
-}
-FILE_SYSTEM_STORAGE = {"BACKEND": "django.core.files.storage.FileSystemStorage"}
-STORAGES = {
-    "default": S3_STORAGE if S3_BUCKET else FILE_SYSTEM_STORAGE,
+STORAGES: dict[str, dict[str, object]] = {
+    "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"},
     "staticfiles": {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"},
 }
+S3_BUCKET: str = env.str("S3_BUCKET", default="")
+if S3_BUCKET:
+    # botocore is slow to import, so a deployment without S3 does not load it.
+    from botocore.config import Config
+
+    STORAGES["default"] = {
+        "BACKEND": "storages.backends.s3.S3Storage",
+        "OPTIONS": {
+            "bucket_name": S3_BUCKET,
+            "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
+            "object_parameters": {"CacheControl": "public, max-age=31536000, immutable"},
+            # With the defaults, an unresponsive server holds each request thread for minutes.
+            "client_config": Config(connect_timeout=2, read_timeout=4, retries={"max_attempts": 1}),
+        },
+    }
+
+# Logging
 
 LOGGING = {
     "version": 1,
