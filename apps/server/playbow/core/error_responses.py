@@ -42,7 +42,8 @@ def get_first_message(detail: object) -> str:
         return get_first_message(list(detail.values()))
     if isinstance(detail, list):
         return get_first_message(detail[0])
-    return str(detail)
+    # A message can quote the input, and UTF-8 cannot encode an unpaired surrogate.
+    return str(detail).encode(errors="replace").decode()
 
 
 def handle_api_exception(error: Exception, context: dict[str, Any]) -> Response | None:

@@ -34,3 +34,11 @@ def test_deeply_nested_json_is_refused():
 
 def test_oversized_json_is_refused():
     assert post_raw_json(f'{{"email": "{"a" * 100_000}"}}').status_code == 413
+
+
+def test_invalid_choice_with_unpaired_surrogate_is_refused(ana):
+    body = r'{"gender": "\ud800"}'
+
+    response = create_client(ana).patch("/me", body, content_type="application/json")
+
+    assert response.json()["fields"] == {"gender": '"?" is not a valid choice.'}
