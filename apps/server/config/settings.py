@@ -138,6 +138,8 @@ CELERY_TASK_ROUTES = {
 }
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# With remote control, a Celery 5.7 worker crashes if Redis dies while a task is unacknowledged.
+CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
 
 # API
 
