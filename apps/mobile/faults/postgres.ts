@@ -3,8 +3,8 @@ import path from 'node:path';
 
 import { execa } from 'execa';
 
-import { LOOPBACK_HOST } from '../../../scripts/backend';
 import { createService, type Service } from './service';
+import { LOOPBACK_HOST } from '../../../scripts/backend';
 
 export const POSTGRES_ROLE = 'playbow';
 

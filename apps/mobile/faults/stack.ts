@@ -8,10 +8,10 @@ import getPort from 'get-port';
 import waitOn from 'wait-on';
 import { parse } from 'yaml';
 
-import { LOOPBACK_HOST } from '../../../scripts/backend';
-import { OUTPUT_DIRECTORY, SERVER_DIRECTORY } from '../../../scripts/paths';
 import { createPostgres, POSTGRES_ROLE } from './postgres';
 import { createService, type Service } from './service';
+import { LOOPBACK_HOST } from '../../../scripts/backend';
+import { OUTPUT_DIRECTORY, SERVER_DIRECTORY } from '../../../scripts/paths';
 
 export const LOG_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'faults');
 const WORKER_NAMES = ['worker_safety', 'worker_default', 'worker_email', 'worker_live'] as const;

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { type Phone, sendMessage, sendSwipe } from './phone';
 import { waitUntil } from './wait-until';
 
-export const WORKLOAD_DURATION_MS = 18_000;
+const WORKLOAD_DURATION_MS = 18_000;
 const STEP_INTERVAL_MS = 1_000;
 const SWIPES_PER_BOOP = 9;
 
