@@ -1,6 +1,3 @@
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
-
 import { readData } from '@/lib/api/client';
 import type { Meetup } from '@/types/api';
 
@@ -19,9 +16,8 @@ export interface Pair {
 }
 
 export async function createPair(stack: Stack, index: number): Promise<Pair> {
-  const photo = new Blob([await readFile(path.join(import.meta.dirname, 'photo.jpg'))]);
   const signUp = (role: string, apiUrl: string) =>
-    createPhone({ name: `${role}${index}`, apiUrl, inboxUrl: stack.inboxUrl, photo });
+    createPhone({ name: `${role}${index}`, apiUrl, inboxUrl: stack.inboxUrl });
   const [firstUrl, secondUrl] = stack.apiUrls;
   const [absentee, contact] = await Promise.all([
     signUp('absentee', index % 2 ? firstUrl : secondUrl),

@@ -1,22 +1,21 @@
 /** A signed-in owner who uses the app's own connection, and records what it sends and receives. */
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 
-import type { KeyValueStorage } from '@/lib/adapters';
-import { createApiClient, readData } from '@/lib/api/client';
-import { createTransport } from '@/lib/api/transport';
+import { createMemoryStorage } from '@/dev/fakes/memory-storage';
+import { readData } from '@/lib/api/client';
 import { createServerConnection, type ServerConnection } from '@/lib/server-connection';
+import { signIn } from '@/test-support/server/owners';
 import type { SwipeDirection, TokenPair } from '@/types/api';
 
-import { fetchEmailTexts } from './inbox';
-import { waitUntil } from './wait-until';
-
 const DOGS_PER_OWNER = 4;
+const PHOTO_PATH = path.join(import.meta.dirname, '../test-support/server/photo.jpg');
 
 interface PhoneOptions {
   apiUrl: string;
   inboxUrl: string;
   name: string;
-  photo: Blob;
 }
 
 export interface Phone extends ServerConnection {
@@ -32,7 +31,7 @@ export interface Phone extends ServerConnection {
 
 export async function createPhone(options: PhoneOptions): Promise<Phone> {
   const email = `${options.name}@example.com`;
-  const tokens = await signIn(email, options);
+  const { tokens } = await signIn(email, options.apiUrl, options.inboxUrl);
   const connection = await createServerConnection({
     apiUrl: options.apiUrl,
     fetch,
@@ -44,7 +43,7 @@ export async function createPhone(options: PhoneOptions): Promise<Phone> {
     onSwipeDelivered: () => undefined,
     onMessageDelivered: () => undefined,
   });
-  const dogIds = await createProfile(connection, options);
+  const dogIds = await createProfile(connection, options.name);
   const received = recordEvents(connection);
   connection.open();
   const sent = { swipedDogIds: [], messageBodies: [] };
@@ -66,20 +65,10 @@ export async function sendMessage(phone: Phone, matchId: string): Promise<string
   return body;
 }
 
-async function signIn(email: string, { apiUrl, inboxUrl }: PhoneOptions): Promise<TokenPair> {
-  const api = createApiClient(apiUrl, createTransport(fetch));
-  await api.POST('/auth/email/start', { body: { email } });
-  const code = await waitUntil(`${email} has a sign-in code`, async () => {
-    const [text] = await fetchEmailTexts(inboxUrl, email, 'Your Playbow sign-in code');
-    return text?.match(/\d{6}/)?.[0];
-  });
-  return readData(api.POST('/auth/email/verify', { body: { email, code } }));
-}
-
 /** Returns the ids of the owner's dogs. */
-async function createProfile({ api }: ServerConnection, options: PhoneOptions): Promise<string[]> {
-  const photoUrl = await api.uploadPhoto(options.photo);
-  await api.PATCH('/me', { body: { name: options.name, photoUrl } });
+async function createProfile({ api }: ServerConnection, name: string): Promise<string[]> {
+  const photoUrl = await api.uploadPhoto(new Blob([await readFile(PHOTO_PATH)]));
+  await api.PATCH('/me', { body: { name, photoUrl } });
   await api.POST('/push-tokens', { body: { token: randomUUID(), platform: 'ios' } });
   const dogIds = [];
   for (let index = 0; index < DOGS_PER_OWNER; index += 1) {
@@ -99,13 +88,4 @@ function recordEvents({ realtime }: ServerConnection): Phone['received'] {
     if (watchedAttendees.some((attendee) => attendee.hasOpenAlert)) alertMeetupIds.add(id);
   });
   return { messageBodies, pushBodies, alertMeetupIds };
-}
-
-function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: (key) => Promise.resolve(values.get(key) ?? null),
-    setItem: (key, value) => Promise.resolve(void values.set(key, value)),
-    removeItem: (key) => Promise.resolve(void values.delete(key)),
-  };
 }
