@@ -3,9 +3,11 @@ from functools import partial
 
 import pytest
 
+from playbow.chat.models import Message
 from test_support.clients import create_client, emit_chat_send, get_results
 from test_support.concurrency import run_concurrently
 from test_support.factories import create_message
+from test_support.queries import count_request_queries
 
 
 def send_text(sender, match, body="Hello", **fields):
@@ -84,3 +86,16 @@ def test_messages_are_paged_newest_first(ana, match):
     bodies = [message["body"] for message in first_page["results"] + last_page["results"]]
     assert bodies == [str(index) for index in reversed(range(35))]
     assert last_page["next"] is None
+
+
+def test_50000_messages_need_same_query_count_as_one(ana, ben, match):
+    path = f"/matches/{match.id}/messages"
+    create_message(match, ben)
+    expected_count = count_request_queries(ana, path)
+    Message.objects.bulk_create(
+        Message(match=match, sender=ben, sequence=sequence, body="Hello")
+        for sequence in range(2, 50_001)
+    )
+
+    assert count_request_queries(ana, path) == expected_count
+    assert len(get_results(ana, path)) == 30
