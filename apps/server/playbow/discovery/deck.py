@@ -20,14 +20,18 @@ def get_deck(*, viewer: User, selected_dog_id: UUID | None) -> list[DogProfile]:
     """Return the nearest dogs that `viewer` has not swiped."""
     selected_dog = get_selected_dog(viewer, selected_dog_id)
     origin = get_location(viewer)
-    nearest_dogs = get_nearest_dogs(viewer, origin).select_related("owner__location")
-    with force_index_order():
-        dogs = list(nearest_dogs[:DECK_PAGE_SIZE])
+    dogs = get_deck_page(viewer, origin, get_filter(viewer))
     return build_cards(dogs, origin=origin, selected_dog=selected_dog)
 
 
-def get_nearest_dogs(viewer: User, origin: Location) -> QuerySet[Dog]:
-    dogs = Dog.objects.filter(build_deck_filter(viewer, origin, get_filter(viewer)))
+def get_deck_page(viewer: User, origin: Location, deck_filter: Filter) -> list[Dog]:
+    nearest_dogs = get_nearest_dogs(viewer, origin, deck_filter).select_related("owner__location")
+    with force_index_order():
+        return list(nearest_dogs[:DECK_PAGE_SIZE])
+
+
+def get_nearest_dogs(viewer: User, origin: Location, deck_filter: Filter) -> QuerySet[Dog]:
+    dogs = Dog.objects.filter(build_deck_filter(viewer, origin, deck_filter))
     return dogs.order_by(ChordDistance("owner__location__point", origin))
 
 

@@ -26,7 +26,7 @@ MAX_SHARED_DECK_SIZE = 200
 def build_shared_deck(host: User, guest: User) -> list[UUID]:
     """Return the ids of dogs that are in both members' own decks."""
     guest_condition = build_deck_filter(guest, get_location(guest), get_filter(guest))
-    dogs = get_nearest_dogs(host, get_location(host)).filter(guest_condition)
+    dogs = get_nearest_dogs(host, get_location(host), get_filter(host)).filter(guest_condition)
     with force_index_order():
         dog_ids = list(dogs.values_list("id", flat=True)[:MAX_SHARED_DECK_SIZE])
     # Nearest-first order would let the guest locate the host.
