@@ -33,12 +33,16 @@ class Coordinates:
 def compute_distance_km(first: Position, second: Position) -> float:
     """Return the haversine distance between two positions."""
     chord_km = math.dist(convert_to_cartesian(first), convert_to_cartesian(second))
-    return 2 * EARTH_RADIUS_KM * math.asin(min(1, chord_km / (2 * EARTH_RADIUS_KM)))
+    return convert_to_distance_km(chord_km)
 
 
 def compute_public_distance_km(first: Position, second: Position) -> int:
+    return round_public_distance_km(compute_distance_km(first, second))
+
+
+def round_public_distance_km(distance_km: float) -> int:
     """Return the distance as users may see it: in whole km, and at least 1."""
-    return max(1, round(compute_distance_km(first, second)))
+    return max(1, round(distance_km))
 
 
 def convert_to_cartesian(position: Position) -> tuple[float, float, float]:
@@ -52,6 +56,10 @@ def convert_to_cartesian(position: Position) -> tuple[float, float, float]:
 
 def convert_to_chord_km(distance_km: float) -> float:
     return 2 * EARTH_RADIUS_KM * math.sin(distance_km / (2 * EARTH_RADIUS_KM))
+
+
+def convert_to_distance_km(chord_km: float) -> float:
+    return 2 * EARTH_RADIUS_KM * math.asin(min(1, chord_km / (2 * EARTH_RADIUS_KM)))
 
 
 class CubeField(models.Field[str, str]):

@@ -1,12 +1,19 @@
 """Selection of the dogs that a user can swipe on."""
 
+from typing import TypeAlias, TypedDict
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
+from django_stubs_ext import WithAnnotations
 
 from playbow.accounts.models import User
 from playbow.blocks.selectors import build_visibility_filter
-from playbow.core.geography import ChordDistance, build_radius_filter, compute_public_distance_km
+from playbow.core.geography import (
+    ChordDistance,
+    build_radius_filter,
+    convert_to_distance_km,
+    round_public_distance_km,
+)
 from playbow.core.query_planner import force_index_order
 from playbow.matches.models import DeckExclusion
 from playbow.profiles.compatibility import compute_compatibility
@@ -16,23 +23,34 @@ from playbow.profiles.selectors import DogProfile, get_filter, get_location, get
 DECK_PAGE_SIZE = 20
 
 
+class DistanceAnnotation(TypedDict):
+    chord_km: float
+
+
+DogWithDistance: TypeAlias = "WithAnnotations[Dog, DistanceAnnotation]"
+
+
 def get_deck(*, viewer: User, selected_dog_id: UUID | None) -> list[DogProfile]:
     """Return the nearest dogs that `viewer` has not swiped."""
     selected_dog = get_selected_dog(viewer, selected_dog_id)
-    origin = get_location(viewer)
-    dogs = get_deck_page(viewer, origin, get_filter(viewer))
-    return build_cards(dogs, origin=origin, selected_dog=selected_dog)
+    dogs = get_deck_page(viewer, get_location(viewer), get_filter(viewer))
+    return build_cards(dogs, selected_dog)
 
 
-def get_deck_page(viewer: User, origin: Location, deck_filter: Filter) -> list[Dog]:
-    nearest_dogs = get_nearest_dogs(viewer, origin, deck_filter).select_related("owner__location")
+def get_deck_page(viewer: User, origin: Location, deck_filter: Filter) -> list[DogWithDistance]:
     with force_index_order():
-        return list(nearest_dogs[:DECK_PAGE_SIZE])
+        return list(get_nearest_dogs(viewer, origin, deck_filter)[:DECK_PAGE_SIZE])
 
 
-def get_nearest_dogs(viewer: User, origin: Location, deck_filter: Filter) -> QuerySet[Dog]:
+def get_nearest_dogs(
+    viewer: User, origin: Location, deck_filter: Filter
+) -> QuerySet[DogWithDistance]:
     dogs = Dog.objects.filter(build_deck_filter(viewer, origin, deck_filter))
-    return dogs.order_by(ChordDistance("owner__location__point", origin))
+    return annotate_distance(dogs, origin).order_by("chord_km")
+
+
+def annotate_distance(dogs: QuerySet[Dog], origin: Location) -> QuerySet[DogWithDistance]:
+    return dogs.annotate(chord_km=ChordDistance("owner__location__point", origin))
 
 
 def build_deck_filter(viewer: User, origin: Location, deck_filter: Filter) -> Q:
@@ -62,11 +80,11 @@ def build_eligibility_filter(viewer: User) -> Q:
     )
 
 
-def build_cards(dogs: list[Dog], *, origin: Location, selected_dog: Dog) -> list[DogProfile]:
+def build_cards(dogs: list[DogWithDistance], selected_dog: Dog) -> list[DogProfile]:
     return [
         DogProfile(
             dog=dog,
-            distance_km=compute_public_distance_km(origin, dog.owner.location),
+            distance_km=round_public_distance_km(convert_to_distance_km(dog.chord_km)),
             compatibility=compute_compatibility(selected_dog.quiz_vector, dog.quiz_vector),
         )
         for dog in dogs

@@ -10,6 +10,7 @@ from playbow.accounts.models import User
 from playbow.core.query_planner import force_index_order
 from playbow.discovery.deck import (
     DECK_PAGE_SIZE,
+    annotate_distance,
     build_cards,
     build_deck_filter,
     build_eligibility_filter,
@@ -53,9 +54,8 @@ def get_group_deck(
     page_ids = [dog_id for dog_id in session.deck_dog_ids if dog_id in unswiped_ids][
         :DECK_PAGE_SIZE
     ]
-    dogs = Dog.objects.filter(id__in=page_ids).select_related("owner__location")
+    dogs = annotate_distance(Dog.objects.filter(id__in=page_ids), get_location(viewer))
     return build_cards(
         sorted(dogs, key=lambda dog: page_ids.index(dog.id)),
-        origin=get_location(viewer),
-        selected_dog=get_selected_dog(viewer, selected_dog_id),
+        get_selected_dog(viewer, selected_dog_id),
     )
