@@ -54,6 +54,12 @@ class User(UuidModel, AbstractBaseUser, PermissionsMixin):
 
     USERNAME_FIELD = "auth_sub"
 
+    class Meta:
+        # The deck query tests these fields of each nearby owner without reading the table.
+        indexes = [
+            models.Index(fields=["id", "status", "gender", "account_type"], name="user_deck_filter")
+        ]
+
     def __str__(self) -> str:
         return self.display_name
 

@@ -63,7 +63,8 @@ class Location(models.Model):
     updated_at = models.DateTimeField(auto_now=True)
 
     class Meta:
-        indexes = [GistIndex(fields=["point"], name="location_point")]
+        # Including `user` allows index-only scans of the users near a position.
+        indexes = [GistIndex(fields=["point"], include=["user"], name="location_point")]
 
 
 class Filter(models.Model):

@@ -103,7 +103,11 @@ class Migration(migrations.Migration):
                 ),
             ],
             options={
-                "abstract": False,
+                "indexes": [
+                    models.Index(
+                        fields=["id", "status", "gender", "account_type"], name="user_deck_filter"
+                    )
+                ],
             },
         ),
         migrations.CreateModel(

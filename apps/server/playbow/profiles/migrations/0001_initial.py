@@ -181,7 +181,7 @@ class Migration(migrations.Migration):
             options={
                 "indexes": [
                     django.contrib.postgres.indexes.GistIndex(
-                        fields=["point"], name="location_point"
+                        fields=["point"], include=("user",), name="location_point"
                     )
                 ],
             },
