@@ -20,6 +20,8 @@ class SocketEvent:
     def __init__(self, name: str, serializer_class: type[Serializer[Any]]) -> None:
         self.name = name
         self.serializer_class = serializer_class
+        # A serializer copies its fields once per instance, which costs more than one payload.
+        self.serializer = serializer_class()
         self.registry[name] = self
 
     def emit(self, instance: object, *, user_ids: Iterable[UUID]) -> None:
@@ -28,7 +30,7 @@ class SocketEvent:
         call_on_commit(self.publish, self.serialize(instance), rooms=rooms)
 
     def serialize(self, instance: object) -> dict[str, Any]:
-        return dict(camelize(self.serializer_class(instance).data))
+        return dict(camelize(self.serializer.to_representation(instance)))
 
     def publish(self, payload: dict[str, Any], *, rooms: list[str]) -> None:
         # Socket.IO treats an empty recipient as a broadcast.
