@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils.text import Truncator
 
@@ -10,9 +11,10 @@ from playbow.chat.events import CHAT_MESSAGE
 from playbow.chat.models import Message
 from playbow.chat.selectors import get_messages
 from playbow.matches.models import MatchMember
-from playbow.matches.selectors import build_members_prefetch, get_active_matches
+from playbow.matches.selectors import get_active_matches
 from playbow.notifications.kinds import NotificationKind
-from playbow.notifications.services import notify_users
+from playbow.notifications.selectors import get_subscribed_ids
+from playbow.notifications.services import Push, queue_push
 
 PUSH_PREVIEW_LENGTH = 140
 
@@ -24,7 +26,7 @@ def send_message(
     """Store and deliver a message. A repeated `client_id` returns the stored message."""
     # The row lock serializes the assignment of sequence numbers.
     matches = get_active_matches(sender).select_for_update(of=["self"], no_key=True)
-    match = get_object_or_404(matches.prefetch_related(build_members_prefetch()), id=match_id)
+    match = get_object_or_404(matches, id=match_id)
     message, is_new = Message.objects.get_or_create(
         sender=sender,
         client_id=client_id,
@@ -37,7 +39,10 @@ def send_message(
     )
     if not is_new:
         return message
-    if match.is_read_only:
+    # A block closes the match, so the recipients need no visibility filter.
+    recipient_ids = set(match.member_ids) - {sender.id}
+    recipients = User.objects.filter(id__in=recipient_ids, status=User.Status.ACTIVE)
+    if not recipients.exists():
         raise ReadOnlyChatError
 
     match.message_count = message.sequence
@@ -46,19 +51,19 @@ def send_message(
     CHAT_MESSAGE.emit(message, user_ids=match.member_ids)
     # A meetup card has its own notification.
     if meetup_id is None:
-        push_message(message)
+        push_message(message, recipients)
     return message
 
 
-def push_message(message: Message) -> None:
-    notify_users(
-        recipient_ids=set(message.match.member_ids) - {message.sender_id},
-        actor=message.sender,
+def push_message(message: Message, recipients: QuerySet[User]) -> None:
+    """Push `message` without storing a notification."""
+    push = Push(
         kind=NotificationKind.MESSAGE,
         title=message.sender.name,
         body=Truncator(message.body).chars(PUSH_PREVIEW_LENGTH),
         target_id=message.match_id,
     )
+    queue_push(push, user_ids=get_subscribed_ids(recipients, push.kind))
 
 
 def mark_messages_read(*, user: User, match_id: UUID, message_id: UUID) -> None:

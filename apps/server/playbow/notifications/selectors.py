@@ -1,8 +1,10 @@
+from uuid import UUID
+
 from django.db.models import QuerySet
 
 from playbow.accounts.models import User
 from playbow.blocks.selectors import build_visibility_filter
-from playbow.notifications.kinds import ALERT_KINDS
+from playbow.notifications.kinds import ALERT_KINDS, TOGGLE_BY_KIND, NotificationKind
 from playbow.notifications.models import Notification, NotificationSettings, PushToken
 
 
@@ -20,6 +22,13 @@ def get_unread_alerts(user: User) -> QuerySet[Notification]:
 
 def get_notification_settings(user: User) -> NotificationSettings:
     return NotificationSettings.objects.filter(user=user).first() or NotificationSettings(user=user)
+
+
+def get_subscribed_ids(users: QuerySet[User], kind: NotificationKind) -> list[UUID]:
+    """Return the ids of the `users` who have not disabled `kind`."""
+    if kind in TOGGLE_BY_KIND:
+        users = users.exclude(**{f"notification_settings__{TOGGLE_BY_KIND[kind]}": False})
+    return list(users.values_list("id", flat=True))
 
 
 def get_active_push_tokens() -> QuerySet[PushToken]:

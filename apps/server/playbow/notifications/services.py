@@ -1,4 +1,5 @@
 from collections.abc import Iterable
+from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
 from django.utils import timezone
@@ -8,9 +9,19 @@ from playbow.blocks.selectors import get_visible_users
 from playbow.core.emails import Email
 from playbow.core.transactions import call_on_commit
 from playbow.notifications.events import PUSH_MESSAGE
-from playbow.notifications.kinds import TOGGLE_BY_KIND, NotificationKind, get_queue_name
+from playbow.notifications.kinds import NotificationKind, get_queue_name
 from playbow.notifications.models import Notification, NotificationSettings, PushToken, QueuedEmail
+from playbow.notifications.selectors import get_subscribed_ids
 from playbow.notifications.tasks import deliver_push, send_queued_emails
+
+
+@dataclass(frozen=True, kw_only=True)
+class Push:
+    push_id: UUID = field(default_factory=uuid4)
+    kind: NotificationKind
+    title: str
+    body: str
+    target_id: UUID
 
 
 def notify_users(
@@ -24,30 +35,23 @@ def notify_users(
 ) -> list[UUID]:
     """Store a notification for each recipient, and push it after the transaction commits.
 
-    Recipients who disabled `kind`, or whom `actor` cannot see, are skipped. A chat message is
-    pushed but not stored. Returns the ids of the users who are notified.
+    Recipients who disabled `kind`, or whom `actor` cannot see, are skipped. Returns the ids of
+    the users who are notified.
     """
-    recipients = get_visible_users(actor).filter(id__in=recipient_ids)
-    if kind in TOGGLE_BY_KIND:
-        recipients = recipients.exclude(**{f"notification_settings__{TOGGLE_BY_KIND[kind]}": False})
-    user_ids = list(recipients.values_list("id", flat=True))
-    if not user_ids:
-        return []
-
-    fields = {
-        "push_id": uuid4(),
-        "kind": kind,
-        "title": title,
-        "body": body,
-        "target_id": target_id,
-    }
-    if kind != NotificationKind.MESSAGE:
-        Notification.objects.bulk_create(
-            Notification(recipient_id=user_id, actor_id=actor.id, **fields) for user_id in user_ids
-        )
-    arguments = (user_ids, PUSH_MESSAGE.serialize(fields))
-    call_on_commit(deliver_push.apply_async, arguments, queue=get_queue_name(kind))
+    push = Push(kind=kind, title=title, body=body, target_id=target_id)
+    user_ids = get_subscribed_ids(get_visible_users(actor).filter(id__in=recipient_ids), kind)
+    Notification.objects.bulk_create(
+        Notification(recipient_id=user_id, actor_id=actor.id, **vars(push)) for user_id in user_ids
+    )
+    queue_push(push, user_ids=user_ids)
     return user_ids
+
+
+def queue_push(push: Push, *, user_ids: list[UUID]) -> None:
+    """Have a worker deliver `push` after the transaction commits."""
+    if user_ids:
+        arguments = (user_ids, PUSH_MESSAGE.serialize(push))
+        call_on_commit(deliver_push.apply_async, arguments, queue=get_queue_name(push.kind))
 
 
 def queue_email(email: Email, *, actor: User) -> None:

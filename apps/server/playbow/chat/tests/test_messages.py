@@ -27,6 +27,14 @@ def test_message_is_pushed_to_other_member_only(ana, ben, match, pushes):
     assert pushes[ana.id] == []
 
 
+def test_messages_toggle_disables_push(ana, ben, match, pushes):
+    create_client(ben).patch("/me/notification-settings", {"messages": False})
+
+    send_text(ana, match)
+
+    assert pushes[ben.id] == []
+
+
 def test_message_is_not_listed_in_notifications(ana, ben, match):
     send_text(ana, match)
 
