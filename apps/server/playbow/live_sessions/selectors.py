@@ -15,6 +15,7 @@ from playbow.core.geography import (
     build_radius_filter,
     compute_public_distance_km,
 )
+from playbow.core.query_planner import force_index_order
 from playbow.live_sessions.models import LiveSession
 from playbow.parks.models import Park
 from playbow.parks.selectors import get_nearest_parks
@@ -51,7 +52,8 @@ def get_nearby_sessions(viewer: User) -> list[LiveSession]:
         .exclude(user=viewer)
         .order_by(ChordDistance("point", origin))
     )
-    nearby_sessions = [*sessions.filter(user=viewer), *other_sessions[:MAX_LIVE_SESSION_COUNT]]
+    with force_index_order():
+        nearby_sessions = [*sessions.filter(user=viewer), *other_sessions[:MAX_LIVE_SESSION_COUNT]]
     prefetch_related_objects(nearby_sessions, "dogs")
     return nearby_sessions
 
