@@ -1,4 +1,5 @@
 import uuid
+from functools import cached_property
 from typing import Any
 
 from drf_spectacular.utils import extend_schema_field
@@ -54,7 +55,14 @@ class MatchSerializer(serializers.Serializer[Match]):
     def get_last_message(self, match: Match) -> object:
         # get_match_rows prefetches only the last message of each match.
         last_messages = vars(match)["last_messages"]
-        return MessageSerializer(last_messages[0]).data if last_messages else None
+        if not last_messages:
+            return None
+        return self.message_serializer.to_representation(last_messages[0])
+
+    @cached_property
+    def message_serializer(self) -> MessageSerializer:
+        """Shared by the rows of a list, because each new instance copies its fields."""
+        return MessageSerializer()
 
 
 class MatchSummarySerializer(serializers.Serializer[Any]):
