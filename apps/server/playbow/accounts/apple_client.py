@@ -57,11 +57,7 @@ def revoke_refresh_token(refresh_token: str) -> None:
 
 def post_form(path: str, **fields: str) -> httpx.Response:
     credentials = {"client_id": settings.APPLE_CLIENT_ID, "client_secret": create_client_secret()}
-    return httpx.post(
-        f"{settings.APPLE_BASE_URL}{path}",
-        data=credentials | fields,
-        timeout=REQUEST_TIMEOUT_SECONDS,
-    )
+    return get_http_client().post(f"{settings.APPLE_BASE_URL}{path}", data=credentials | fields)
 
 
 def create_client_secret() -> str:
@@ -77,6 +73,12 @@ def create_client_secret() -> str:
     }
     private_key = jwt.Key.load(settings.APPLE_PRIVATE_KEY, "ES256")
     return jwt.encode(claims, private_key, "ES256", {"kid": settings.APPLE_KEY_ID})
+
+
+@cache
+def get_http_client() -> httpx.Client:
+    # Each new client loads the CA certificates.
+    return httpx.Client(timeout=REQUEST_TIMEOUT_SECONDS)
 
 
 @cache
