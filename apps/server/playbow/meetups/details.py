@@ -60,16 +60,27 @@ def prefetch_details(meetups: QuerySet[Meetup]) -> QuerySet[Meetup]:
 
 def build_meetup_details(viewer: User, meetups: Sequence[Meetup]) -> list[MeetupDetail]:
     """`meetups` must come from `prefetch_details`, and be visible to `viewer`."""
-    watched_attendees = get_watched_attendees(viewer).filter(meetup__in=meetups)
-    watched_ids = set(watched_attendees.values_list("id", flat=True))
-    visible_user_ids = get_visible_user_ids(viewer, meetups) if watched_ids else set()
+    watched_ids = get_watched_attendee_ids(viewer, meetups)
+    # A participant sees every attendee, so only the viewer's other meetups need the query.
+    watched_meetups = [meetup for meetup in meetups if find_participant(meetup, viewer) is None]
+    visible_user_ids = get_visible_user_ids(viewer, watched_meetups) if watched_meetups else set()
     details = []
     for meetup in meetups:
-        rows = meetup.participants.all()
-        own_row = next((row for row in rows if row.user_id == viewer.id), None)
-        watched_rows = [row for row in rows if row.id in watched_ids]
+        own_row = find_participant(meetup, viewer)
+        watched_rows = [row for row in meetup.participants.all() if row.id in watched_ids]
         details.append(MeetupDetail(meetup, own_row, watched_rows, visible_user_ids))
     return details
+
+
+def find_participant(meetup: Meetup, user: User) -> Participant | None:
+    return next((row for row in meetup.participants.all() if row.user_id == user.id), None)
+
+
+def get_watched_attendee_ids(viewer: User, meetups: Sequence[Meetup]) -> set[int]:
+    if not any(meetup.is_monitored for meetup in meetups):
+        return set()
+    attendees = get_watched_attendees(viewer).filter(meetup__in=meetups)
+    return set(attendees.values_list("id", flat=True))
 
 
 def get_visible_user_ids(viewer: User, meetups: Sequence[Meetup]) -> set[UUID]:
@@ -80,3 +91,9 @@ def get_visible_user_ids(viewer: User, meetups: Sequence[Meetup]) -> set[UUID]:
 def get_meetup_detail(*, viewer: User, meetup_id: UUID) -> MeetupDetail:
     meetup = get_object_or_404(prefetch_details(get_visible_meetups(viewer)), id=meetup_id)
     return build_meetup_details(viewer, [meetup])[0]
+
+
+def get_changed_meetup_detail(*, changed_by: User, meetup_id: UUID) -> MeetupDetail:
+    """Skips the visibility query. The service that made the change has authorized `changed_by`."""
+    meetup = prefetch_details(Meetup.objects.all()).get(id=meetup_id, participants__user=changed_by)
+    return build_meetup_details(changed_by, [meetup])[0]

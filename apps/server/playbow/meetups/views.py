@@ -9,7 +9,12 @@ from playbow.accounts.models import User
 from playbow.core.pagination import CursorPagination
 from playbow.core.serializers import validate_input
 from playbow.meetups import check_ins, departure_timers, services, share_links
-from playbow.meetups.details import build_meetup_details, get_meetup_detail, prefetch_details
+from playbow.meetups.details import (
+    build_meetup_details,
+    get_changed_meetup_detail,
+    get_meetup_detail,
+    prefetch_details,
+)
 from playbow.meetups.selectors import get_current_meetups
 from playbow.meetups.serializers import (
     CheckInSerializer,
@@ -21,8 +26,8 @@ from playbow.meetups.serializers import (
 )
 
 
-def build_meetup_response(viewer: User, meetup_id: UUID, status: int = 200) -> Response:
-    detail = get_meetup_detail(viewer=viewer, meetup_id=meetup_id)
+def build_meetup_response(changed_by: User, meetup_id: UUID, status: int = 200) -> Response:
+    detail = get_changed_meetup_detail(changed_by=changed_by, meetup_id=meetup_id)
     return Response(MeetupSerializer(detail).data, status=status)
 
 
@@ -49,7 +54,7 @@ class MeetupListView(UserListView):
 class MeetupDetailView(UserView):
     @extend_schema(responses=MeetupSerializer)
     def get(self, request: Request, id: UUID) -> Response:
-        return build_meetup_response(self.user, id)
+        return Response(MeetupSerializer(get_meetup_detail(viewer=self.user, meetup_id=id)).data)
 
 
 class MeetupAcceptView(UserView):
