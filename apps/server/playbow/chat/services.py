@@ -1,7 +1,6 @@
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
 from django.shortcuts import get_object_or_404
 from django.utils.text import Truncator
 
@@ -10,7 +9,7 @@ from playbow.chat.errors import ReadOnlyChatError
 from playbow.chat.events import CHAT_MESSAGE
 from playbow.chat.models import Message
 from playbow.chat.selectors import get_messages
-from playbow.matches.models import MatchMember
+from playbow.matches.models import Match, MatchMember
 from playbow.matches.selectors import get_active_matches
 from playbow.notifications.kinds import NotificationKind
 from playbow.notifications.selectors import get_subscribed_ids
@@ -27,35 +26,40 @@ def send_message(
     # The row lock serializes the assignment of sequence numbers.
     matches = get_active_matches(sender).select_for_update(of=["self"], no_key=True)
     match = get_object_or_404(matches, id=match_id)
-    message, is_new = Message.objects.get_or_create(
-        sender=sender,
-        client_id=client_id,
-        defaults={
-            "match": match,
-            "sequence": match.message_count + 1,
-            "body": body,
-            "meetup_id": meetup_id,
-        },
-    )
-    if not is_new:
-        return message
-    # A block closes the match, so the recipients need no visibility filter.
-    recipient_ids = set(match.member_ids) - {sender.id}
-    recipients = User.objects.filter(id__in=recipient_ids, status=User.Status.ACTIVE)
-    if not recipients.exists():
+    stored_message = Message.objects.filter(sender=sender, client_id=client_id).first()
+    if stored_message is not None:
+        return stored_message
+    push_recipient_ids = get_push_recipient_ids(match, sender)
+    # A push recipient is a second member, which saves the queries of `is_read_only`.
+    if not push_recipient_ids and match.is_read_only:
         raise ReadOnlyChatError
 
+    message = Message.objects.create(
+        match=match,
+        sequence=match.message_count + 1,
+        sender=sender,
+        client_id=client_id,
+        body=body,
+        meetup_id=meetup_id,
+    )
     match.message_count = message.sequence
     match.last_activity_at = message.sent_at
     match.save(update_fields=["message_count", "last_activity_at"])
     CHAT_MESSAGE.emit(message, user_ids=match.member_ids)
     # A meetup card has its own notification.
     if meetup_id is None:
-        push_message(message, recipients)
+        push_message(message, push_recipient_ids)
     return message
 
 
-def push_message(message: Message, recipients: QuerySet[User]) -> None:
+def get_push_recipient_ids(match: Match, sender: User) -> list[UUID]:
+    # A block closes the match, so its members need no visibility filter.
+    other_member_ids = set(match.member_ids) - {sender.id}
+    other_members = User.objects.filter(id__in=other_member_ids, status=User.Status.ACTIVE)
+    return get_subscribed_ids(other_members, NotificationKind.MESSAGE)
+
+
+def push_message(message: Message, recipient_ids: list[UUID]) -> None:
     """Push `message` without storing a notification."""
     push = Push(
         kind=NotificationKind.MESSAGE,
@@ -63,7 +67,7 @@ def push_message(message: Message, recipients: QuerySet[User]) -> None:
         body=Truncator(message.body).chars(PUSH_PREVIEW_LENGTH),
         target_id=message.match_id,
     )
-    queue_push(push, user_ids=get_subscribed_ids(recipients, push.kind))
+    queue_push(push, user_ids=recipient_ids)
 
 
 def mark_messages_read(*, user: User, match_id: UUID, message_id: UUID) -> None:
