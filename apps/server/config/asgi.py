@@ -1,5 +1,6 @@
 """ASGI entry point: Django serves HTTP, and python-socketio serves websockets."""
 
+import gc
 import os
 
 from django.core.asgi import get_asgi_application
@@ -11,3 +12,7 @@ django_application = get_asgi_application()
 from config.routing import create_router  # noqa: E402
 
 application = create_router(django_application)
+
+# A full collection visits every socket's objects, which pauses the process for over 200 ms at
+# 1,000 sockets. The third threshold, ten times its default, makes such collections rare.
+gc.set_threshold(700, 10, 100)

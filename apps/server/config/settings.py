@@ -59,6 +59,7 @@ MIDDLEWARE = [
     "django.contrib.auth.middleware.AuthenticationMiddleware",
     "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
+    # With a synchronous last entry, Django switches threads once for this list, not once per hook.
     "playbow.core.cache_headers.NoStoreMiddleware",
 ]
 

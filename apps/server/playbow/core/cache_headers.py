@@ -1,10 +1,15 @@
+from collections.abc import Callable
+
 from django.http import HttpRequest, HttpResponse
-from django.utils.deprecation import MiddlewareMixin
 
 
-class NoStoreMiddleware(MiddlewareMixin):
+class NoStoreMiddleware:
     """Keeps responses out of a phone's HTTP cache, which would outlive a sign-out."""
 
-    def process_response(self, request: HttpRequest, response: HttpResponse) -> HttpResponse:
+    def __init__(self, get_response: Callable[[HttpRequest], HttpResponse]) -> None:
+        self.get_response = get_response
+
+    def __call__(self, request: HttpRequest) -> HttpResponse:
+        response = self.get_response(request)
         response.setdefault("Cache-Control", "no-store")
         return response
