@@ -90,12 +90,12 @@ test('a distance of 10 km shows the dog at 3 km and not the dog at 20 km', async
     body: { gender: 'any', accountType: 'any', maxKm: 50, dogSizes: [] },
   });
   launchApp(createFakeDevice(ana));
-  await screen.findByText('Far', { includeHiddenElements: true });
+  const farDogName = await screen.findByText('Far', { includeHiddenElements: true });
 
   await pressButtons('Filters');
   fireEvent(await screen.findByLabelText('Distance'), 'valueChange', 10);
   await pressButtons('Apply');
-  await waitFor(() => expect(screen.queryByText('Apply')).not.toBeOnTheScreen());
+  await waitFor(() => expect(farDogName).not.toBeOnTheScreen());
 
   expect(await findCard('Near')).toHaveTextContent(/3 km away/);
   await swipeCard('Near', 'Pass');

@@ -6,7 +6,7 @@ import { expect, type Page } from '@playwright/test';
 import { getText } from './actions';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../.output/screenshots');
-const ANIMATION_TIMEOUT_MS = 400;
+const ANIMATION_TIMEOUT_MS = 600;
 const PHONES = [
   { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
   { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
@@ -19,6 +19,8 @@ export async function captureScreen(
   expectedText: string | RegExp,
 ): Promise<void> {
   await expect(getText(page, expectedText)).toBeVisible();
+  // A page that is still rendering can miss the change of colour scheme.
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   const devTools = await page.context().newCDPSession(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
