@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { fillField, launchApp, pressButtons } from '@/test-support/app-driver';
 import { TOKENS } from '@/test-support/builders';
 import { device, NETWORK_ERROR_TEXT, server } from '@/test-support/canned-app';
+import { advanceClock } from '@/test-support/clock';
 
 beforeEach(() => device.secureStorage.clear());
 
@@ -74,6 +75,17 @@ test('a code pasted after a complete one replaces it', async () => {
   await fillField('Sign-in code', '000000123456');
 
   expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('123456');
+});
+
+test('a new code can be requested after the countdown', async () => {
+  await requestCode();
+  await screen.findByText(/^Send a new code in/);
+
+  advanceClock(1);
+  await pressButtons('Send a new code');
+
+  await screen.findByText(/^Send a new code in/);
+  expect(server.getRequests('post', '/auth/email/start')).toHaveLength(2);
 });
 
 test('the Apple button is absent where Apple sign-in is unavailable', async () => {
