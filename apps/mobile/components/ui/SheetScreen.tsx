@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,36 +25,43 @@ export function SheetScreen({
 }): ReactNode {
   const insets = useSafeAreaInsets();
   const closeSheet = useCloseScreen();
+  const [screenHeight, setScreenHeight] = useState<number>();
   // Android keeps the keyboard of the screen beneath a transparent modal open.
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <BottomSheet
-      // The library's default makes the whole sheet one element for a screen reader.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      enablePanDownToClose
-      // A pan on the content would compete with a slider inside it.
-      enableContentPanningGesture={false}
-      topInset={insets.top + space.l}
-      animationConfigs={{ duration: durationMs.long }}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onClose={closeSheet}
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent }) => setScreenHeight(nativeEvent.layout.height)}
     >
-      <BottomSheetScrollView contentContainerStyle={styles.content}>
-        <View style={styles.header}>
-          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </AppText>
-          <CloseButton />
-        </View>
-        {children}
-        <View style={{ height: insets.bottom }} />
-      </BottomSheetScrollView>
-    </BottomSheet>
+      <BottomSheet
+        // The library's default makes the whole sheet one element for a screen reader.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        // A pan on the content would compete with a slider inside it.
+        enableContentPanningGesture={false}
+        // The library misplaces a full-height sheet if its `topInset` changes during a resize.
+        maxDynamicContentSize={screenHeight && screenHeight - insets.top - space.l}
+        animationConfigs={{ duration: durationMs.long }}
+        backdropComponent={Backdrop}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        onClose={closeSheet}
+      >
+        <BottomSheetScrollView contentContainerStyle={styles.content}>
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+              {title}
+            </AppText>
+            <CloseButton />
+          </View>
+          {children}
+          <View style={{ height: insets.bottom }} />
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
   );
 }
 
@@ -73,6 +80,7 @@ function Handle(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   background: { borderTopLeftRadius: cornerRadius.sheet, borderTopRightRadius: cornerRadius.sheet },
   handle: {
     alignSelf: 'center',

@@ -4,13 +4,9 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { getText } from './actions';
+import { ANIMATION_TIMEOUT_MS, emulatePhone, LARGE_PHONE, SMALL_PHONE } from './phones';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../../../.output/screenshots');
-const ANIMATION_TIMEOUT_MS = 600;
-const PHONES = [
-  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
-  { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
-];
 
 /** Waits for `expectedText`, then saves the screen on both phones in both schemes and runs axe. */
 export async function captureScreen(
@@ -24,12 +20,10 @@ export async function captureScreen(
   const devTools = await page.context().newCDPSession(page);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    for (const { viewport, insets } of PHONES) {
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
-      await page.setViewportSize(viewport);
-      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+    for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
+      await emulatePhone(page, devTools, phone);
       await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${viewport.width}-${colorScheme}`, `${name}.png`),
+        path: path.join(OUTPUT_DIRECTORY, `${phone.viewport.width}-${colorScheme}`, `${name}.png`),
       });
     }
     expect.soft(await findSeriousViolations(page), `axe on ${name} (${colorScheme})`).toEqual([]);
