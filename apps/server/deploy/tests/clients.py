@@ -8,7 +8,8 @@ from types import SimpleNamespace
 import httpx
 import websocket
 
-from deploy.tests.processes import TIMEOUT_SECONDS, run_command
+from deploy.tests.processes import run_command
+from dev.polling import TIMEOUT_SECONDS
 from test_support.photos import encode_image
 
 # The prefixes of Socket.IO packets within Engine.IO messages.

@@ -12,14 +12,8 @@ from django.conf import settings
 
 from deploy.tests.mailbox import Mailbox
 from deploy.tests.nginx import run_nginx
-from deploy.tests.processes import (
-    LOOPBACK_HOST,
-    find_free_ports,
-    read_procfile,
-    run_command,
-    run_in_background,
-    wait_for_port,
-)
+from deploy.tests.processes import read_procfile, run_command, run_in_background
+from dev.ports import LOOPBACK_HOST, find_free_ports, wait_for_port
 from dev.services import connect_to_maintenance_database, connect_to_redis
 
 

@@ -1,6 +1,6 @@
 from aiosmtpd.handlers import Message
 
-from deploy.tests.processes import wait_until
+from dev.polling import wait_until
 
 REJECTED_DOMAIN = "rejected.example.com"
 
@@ -20,4 +20,5 @@ class Mailbox(Message):
             raise ValueError(f"Rejected for {address}: {text.splitlines()[0]}")
 
     def wait_for_sign_in_code(self, address):
-        return wait_until(lambda: self.texts_by_address.get(address))[0].split()[0]
+        texts = wait_until(lambda: self.texts_by_address.get(address), f"an email to {address}")
+        return texts[0].split()[0]

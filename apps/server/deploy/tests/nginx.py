@@ -9,7 +9,8 @@ from string import Template
 
 from django.conf import settings
 
-from deploy.tests.processes import LOOPBACK_HOST, run_in_background
+from deploy.tests.processes import run_in_background
+from dev.ports import LOOPBACK_HOST
 
 # Stands in for the system's nginx.conf, and keeps every file within the prefix directory.
 MAIN_CONFIGURATION = Template("""

@@ -3,40 +3,9 @@
 import contextlib
 import os
 import signal
-import socket
 import subprocess
-import time
 
 from django.conf import settings
-
-LOOPBACK_HOST = "127.0.0.1"
-TIMEOUT_SECONDS = 60
-
-
-def find_free_ports(count):
-    with contextlib.ExitStack() as exit_stack:
-        listeners = [
-            exit_stack.enter_context(socket.create_server((LOOPBACK_HOST, 0))) for _ in range(count)
-        ]
-        return [listener.getsockname()[1] for listener in listeners]
-
-
-def wait_until(get_value):
-    """Return the first truthy result of `get_value`."""
-    deadline = time.monotonic() + TIMEOUT_SECONDS
-    while not (value := get_value()):
-        if time.monotonic() > deadline:
-            raise TimeoutError(f"{get_value.__qualname__} stayed falsy for {TIMEOUT_SECONDS} s.")
-        time.sleep(0.02)
-    return value
-
-
-def wait_for_port(port):
-    def is_listening():
-        with socket.socket() as client:
-            return client.connect_ex((LOOPBACK_HOST, port)) == 0
-
-    wait_until(is_listening)
 
 
 def read_procfile():

@@ -1,6 +1,7 @@
 import pytest
 
-from deploy.tests.processes import LOOPBACK_HOST, wait_until
+from dev.polling import wait_until
+from dev.ports import LOOPBACK_HOST
 
 pytestmark = pytest.mark.xdist_group("deployment")
 
@@ -42,7 +43,7 @@ def test_forged_forwarded_header_does_not_evade_rate_limit(http):
 
 
 def test_scheduler_reaches_safety_worker(http):
-    assert wait_until(lambda: http.get("/health/scheduler").is_success)
+    assert wait_until(lambda: http.get("/health/scheduler").is_success, "a heartbeat")
 
 
 @pytest.mark.parametrize("path", ["/health", "/health/scheduler"])

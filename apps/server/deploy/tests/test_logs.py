@@ -6,7 +6,9 @@ import secrets
 import pytest
 
 from deploy.tests.mailbox import REJECTED_DOMAIN
-from deploy.tests.processes import LOOPBACK_HOST, run_command, wait_until
+from deploy.tests.processes import run_command
+from dev.polling import wait_until
+from dev.ports import LOOPBACK_HOST
 
 pytestmark = pytest.mark.xdist_group("deployment")
 
@@ -17,7 +19,7 @@ def secret():
 
 
 def wait_for_logs(deployment, expected_text):
-    wait_until(lambda: expected_text in deployment.read_logs())
+    wait_until(lambda: expected_text in deployment.read_logs(), f"{expected_text!r} in the logs")
     return deployment.read_logs()
 
 
@@ -80,7 +82,7 @@ def test_retried_email_logs_no_address_or_code(deployment, http, secret):
     http.post("/auth/email/start", json={"email": address})
     code = deployment.mailbox.wait_for_sign_in_code(address)
 
-    wait_until(lambda: len(deployment.mailbox.texts_by_address[address]) > 1)
+    wait_until(lambda: len(deployment.mailbox.texts_by_address[address]) > 1, "a retry")
 
     assert not re.search(rf"{secret}|\b{code}\b", deployment.read_logs())
 

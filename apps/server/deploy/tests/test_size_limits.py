@@ -6,7 +6,8 @@ from http.client import HTTPSConnection
 import pytest
 from websocket import WebSocketConnectionClosedException
 
-from deploy.tests.processes import LOOPBACK_HOST, TIMEOUT_SECONDS
+from dev.polling import TIMEOUT_SECONDS
+from dev.ports import LOOPBACK_HOST
 from playbow.photos.tests.bombs import build_pixel_bomb
 
 pytestmark = pytest.mark.xdist_group("deployment")

@@ -8,14 +8,15 @@ from redis import Redis
 
 from deploy.tests import processes
 from deploy.tests.deployment import build_production_environment
-from deploy.tests.processes import LOOPBACK_HOST
+from dev.polling import wait_until
+from dev.ports import LOOPBACK_HOST, find_free_ports, wait_for_port
 
 
 @contextlib.contextmanager
 def run_redis(port, log_path):
     command = f"exec redis-server --bind {LOOPBACK_HOST} --port {port} --save ''"
     with processes.run_in_background(command, None, log_path):
-        processes.wait_for_port(port)
+        wait_for_port(port)
         yield
 
 
@@ -24,12 +25,12 @@ def reserve_task(environment):
     command = "celery --app config call playbow.photos.tasks.purge_unused_photos --countdown 600"
     processes.run_command(command, environment).check_returncode()
     with Redis.from_url(environment["REDIS_URL"]) as redis:
-        return processes.wait_until(lambda: redis.hlen("playbow:unacked"))
+        return wait_until(lambda: redis.hlen("playbow:unacked"), "an unacknowledged task")
 
 
 @pytest.mark.skipif(shutil.which("redis-server") is None, reason="redis-server is not on PATH.")
 def test_worker_with_unacknowledged_task_survives_redis_restart(tmp_path):
-    (port,) = processes.find_free_ports(1)
+    (port,) = find_free_ports(1)
     environment = build_production_environment(REDIS_URL=f"redis://{LOOPBACK_HOST}:{port}")
     worker_command = processes.read_procfile()["worker_default"]
 
